@@ -53,8 +53,28 @@ const CREATE_PLAN_TABLES = `
   ) STRICT;
 `;
 
+const ADD_BOXES = `
+  CREATE TABLE boxes (
+    id TEXT PRIMARY KEY,
+    number INTEGER NOT NULL UNIQUE CHECK (number >= 1),
+    roomId TEXT REFERENCES rooms (id) DEFERRABLE INITIALLY DEFERRED,
+    label TEXT CHECK (length(label) BETWEEN 1 AND 30),
+    isOpen INTEGER NOT NULL CHECK (isOpen = 0 OR (isOpen = 1 AND roomId IS NOT NULL)),
+    openFirst INTEGER NOT NULL CHECK (openFirst IN (0, 1)),
+    arrived INTEGER NOT NULL CHECK (arrived IN (0, 1)),
+    createdAt TEXT NOT NULL
+  ) STRICT;
+  CREATE UNIQUE INDEX openBoxByRoom ON boxes (roomId) WHERE isOpen;
+
+  ALTER TABLE moves ADD COLUMN nextBoxNumber INTEGER NOT NULL DEFAULT 1 CHECK (nextBoxNumber >= 1);
+
+  ALTER TABLE items ADD COLUMN boxId TEXT
+    REFERENCES boxes (id) DEFERRABLE INITIALLY DEFERRED CHECK (boxId IS NULL OR packed);
+  CREATE INDEX itemsByBox ON items (boxId);
+`;
+
 /** The entry at index N upgrades schema version N to N + 1. Released entries never change. */
-const MIGRATIONS = [CREATE_PLAN_TABLES];
+const MIGRATIONS = [CREATE_PLAN_TABLES, ADD_BOXES];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -1,7 +1,7 @@
 import type { AppData, Plan, Settings, ThemeSetting } from '../domain/types';
 import { runTransaction, type SqlConnection } from './connection';
 import { readRows, writeRows } from './tableRows';
-import { ITEMS_TABLE, MILESTONES_TABLE, MOVES_TABLE, ROOMS_TABLE } from './tables';
+import { BOXES_TABLE, ITEMS_TABLE, MILESTONES_TABLE, MOVES_TABLE, ROOMS_TABLE } from './tables';
 
 type SettingsRow = { theme: ThemeSetting; onboardingSeen: number; setupComplete: number };
 
@@ -30,6 +30,7 @@ async function readPlan(connection: SqlConnection): Promise<Plan | null> {
     rooms: await readRows(connection, ROOMS_TABLE),
     items: await readRows(connection, ITEMS_TABLE),
     milestones: await readRows(connection, MILESTONES_TABLE),
+    boxes: await readRows(connection, BOXES_TABLE),
   };
 }
 
@@ -42,6 +43,7 @@ async function writePlan(
   await writeRows(connection, ROOMS_TABLE, before?.rooms, after?.rooms);
   await writeRows(connection, ITEMS_TABLE, before?.items, after?.items);
   await writeRows(connection, MILESTONES_TABLE, before?.milestones, after?.milestones);
+  await writeRows(connection, BOXES_TABLE, before?.boxes, after?.boxes);
 }
 
 export async function loadAppData(connection: SqlConnection): Promise<AppData> {

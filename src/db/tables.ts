@@ -1,5 +1,5 @@
 import { getNameKey } from '../domain/text';
-import type { Item, Milestone, Move, Room } from '../domain/types';
+import type { Box, Item, Milestone, Move, Room } from '../domain/types';
 
 export type Table<Row> = {
   name: string;
@@ -15,6 +15,7 @@ export const MOVES_TABLE: Table<Move> = {
   columns: {
     id: 'text',
     movingDate: 'text',
+    nextBoxNumber: 'integer',
     createdAt: 'text',
     focusFragileFirst: 'boolean',
     focusHeavyEarly: 'boolean',
@@ -48,6 +49,7 @@ export const ITEMS_TABLE: Table<Item> = {
     note: 'text',
     packed: 'boolean',
     packedAt: 'text',
+    boxId: 'text',
     sortOrder: 'integer',
     createdAt: 'text',
   },
@@ -65,4 +67,19 @@ export const MILESTONES_TABLE: Table<Milestone> = {
     doneAt: 'text',
   },
   orderBy: 'sortOrder',
+};
+
+export const BOXES_TABLE: Table<Box> = {
+  name: 'boxes',
+  columns: {
+    id: 'text',
+    number: 'integer',
+    roomId: 'text',
+    label: 'text',
+    isOpen: 'boolean',
+    openFirst: 'boolean',
+    arrived: 'boolean',
+    createdAt: 'text',
+  },
+  orderBy: 'number',
 };

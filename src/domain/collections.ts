@@ -9,13 +9,14 @@ export function groupBy<T, K>(values: readonly T[], getKey: (value: T) => K): Ma
   return groups;
 }
 
-export function indexById<T extends { id: string }>(rows: readonly T[]): Map<string, T> {
+/** The key type admits null so that an optional reference can be looked up directly. */
+export function indexById<T extends { id: string }>(rows: readonly T[]): Map<string | null, T> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
 export function findById<T extends { id: string }>(
   rows: readonly T[],
-  id: string | null,
+  id: string | null | undefined,
 ): T | undefined {
   return rows.find((row) => row.id === id);
 }

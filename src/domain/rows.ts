@@ -6,7 +6,7 @@ import type { Item, ItemDetails, Room, RowContext } from './types';
 export type NewRoom = Omit<Room, 'sortOrder'>;
 export type NewItem = Omit<Item, 'sortOrder'>;
 
-export type ItemDraft = ItemDetails & { roomId: string; packed?: boolean };
+export type ItemDraft = ItemDetails & { roomId: string; packed?: boolean; boxId?: string | null };
 
 const TEMPLATES_BY_NAME_KEY = new Map(
   ROOM_TEMPLATES.map((template) => [getNameKey(template.roomName), template]),
@@ -20,9 +20,7 @@ export function createRoom(name: string, { createId, now }: RowContext): NewRoom
   return { id: createId(), name, isPreset: findPresetTemplate(name) !== undefined, createdAt: now };
 }
 
-export function createItem(
-  { packed = false, ...draft }: ItemDraft,
-  { createId, now }: RowContext,
-): NewItem {
-  return { ...draft, id: createId(), packed, packedAt: packed ? now : null, createdAt: now };
+export function createItem(draft: ItemDraft, { createId, now }: RowContext): NewItem {
+  const { boxId = null, packed = boxId !== null } = draft;
+  return { ...draft, id: createId(), packed, packedAt: packed ? now : null, boxId, createdAt: now };
 }

@@ -55,7 +55,13 @@ export function buildPlan(answers: QuizAnswers, context: RowContext): Plan {
     ),
   );
   return {
-    move: { id: context.createId(), movingDate, createdAt: context.now, ...focusAreas },
+    move: {
+      id: context.createId(),
+      movingDate,
+      nextBoxNumber: 1,
+      createdAt: context.now,
+      ...focusAreas,
+    },
     rooms: appendRows([], rooms),
     items: appendRows([], items),
     milestones: MILESTONE_KEYS.map((key, sortOrder) => ({
@@ -66,5 +72,6 @@ export function buildPlan(answers: QuizAnswers, context: RowContext): Plan {
       done: false,
       doneAt: null,
     })),
+    boxes: [],
   };
 }

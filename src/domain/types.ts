@@ -22,6 +22,8 @@ export type FocusAreas = {
 export type Move = FocusAreas & {
   id: string;
   movingDate: LocalDate;
+  /** Only increases, so the number of a deleted box is not reused. */
+  nextBoxNumber: number;
   createdAt: Timestamp;
 };
 
@@ -47,6 +49,8 @@ export type Item = ItemDetails & {
   roomId: string;
   packed: boolean;
   packedAt: Timestamp | null;
+  /** Null unless the item is packed. */
+  boxId: string | null;
   /** Creation order. `createdAt` is equal for items that were added together. */
   sortOrder: number;
   createdAt: Timestamp;
@@ -61,12 +65,26 @@ export type Milestone = {
   doneAt: Timestamp | null;
 };
 
+export type Box = {
+  id: string;
+  number: number;
+  /** Null when the room was deleted while the box held items of other rooms. */
+  roomId: string | null;
+  label: string | null;
+  /** An open box receives each item that is packed in its room. A room has at most one. */
+  isOpen: boolean;
+  openFirst: boolean;
+  arrived: boolean;
+  createdAt: Timestamp;
+};
+
 /** Immutable. Each array is in display order, and an edit keeps the identity of unchanged rows. */
 export type Plan = {
   move: Move;
   rooms: Room[];
   items: Item[];
   milestones: Milestone[];
+  boxes: Box[];
 };
 
 export type Settings = {

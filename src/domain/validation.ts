@@ -1,4 +1,5 @@
 import {
+  MAX_BOX_LABEL_LENGTH,
   MAX_ITEM_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   MAX_QUANTITY,
@@ -33,6 +34,10 @@ export function validateRoomName(input: string, otherNames: string[]): Validatio
 
 export function validateNote(input: string): ValidationMessage {
   return validateLength(sanitizeNote(input) ?? '', MAX_NOTE_LENGTH);
+}
+
+export function validateBoxLabel(input: string): ValidationMessage {
+  return validateLength(sanitizeName(input), MAX_BOX_LABEL_LENGTH);
 }
 
 /** Returns null unless `input` is a decimal integer from 1 to `MAX_QUANTITY`. */

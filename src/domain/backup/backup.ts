@@ -9,7 +9,7 @@ import { UserFacingError } from '../UserFacingError';
 import { backupSchema } from './schema';
 
 const BACKUP_FORMAT = 'lastbox-backup';
-const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 2;
 
 export type Backup = { savedAt: Timestamp; plan: Plan };
 

@@ -1,11 +1,17 @@
 import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 
-import { MAX_ITEM_COUNT, MAX_QUANTITY, MAX_ROOM_COUNT } from '../../constants/limits';
+import {
+  MAX_BOX_COUNT,
+  MAX_ITEM_COUNT,
+  MAX_QUANTITY,
+  MAX_ROOM_COUNT,
+} from '../../constants/limits';
 import { parseLocalDate } from '../dates';
 import { getNameKey, sanitizeName, sanitizeNote } from '../text';
 import { CATEGORIES, MILESTONE_KEYS, PRIORITIES, type Plan } from '../types';
 import {
+  validateBoxLabel,
   validateItemName,
   validateNote,
   validateRoomName,
@@ -40,6 +46,7 @@ const name = defineText(sanitizeName, validateItemName);
 const move = v.object({
   id,
   movingDate: localDate,
+  nextBoxNumber: v.optional(v.pipe(ordinal, v.minValue(1)), 1),
   createdAt: timestamp,
   focusFragileFirst: v.boolean(),
   focusHeavyEarly: v.boolean(),
@@ -64,6 +71,7 @@ const item = v.object({
   note: v.nullable(defineText(sanitizeNote, validateNote)),
   packed: v.boolean(),
   packedAt: v.nullable(timestamp),
+  boxId: v.optional(v.nullable(id), null),
   sortOrder: ordinal,
   createdAt: timestamp,
 });
@@ -77,12 +85,23 @@ const milestone = v.object({
   doneAt: v.nullable(timestamp),
 });
 
+const box = v.object({
+  id,
+  number: v.pipe(ordinal, v.minValue(1)),
+  roomId: v.nullable(id),
+  label: v.nullable(defineText((text) => sanitizeName(text) || null, validateBoxLabel)),
+  isOpen: v.boolean(),
+  openFirst: v.boolean(),
+  arrived: v.boolean(),
+  createdAt: timestamp,
+});
+
 function areUnique(values: unknown[]): boolean {
   return new Set(values).size === values.length;
 }
 
-function hasUniqueIds({ rooms, items, milestones }: Plan): boolean {
-  return [rooms, items, milestones].every((rows) => areUnique(rows.map((row) => row.id)));
+function hasUniqueIds({ rooms, items, milestones, boxes }: Plan): boolean {
+  return [rooms, items, milestones, boxes].every((rows) => areUnique(rows.map((row) => row.id)));
 }
 
 function hasUniqueRoomNames({ rooms }: Plan): boolean {
@@ -103,11 +122,24 @@ function hasConsistentMilestones({ milestones }: Plan): boolean {
   );
 }
 
+function hasConsistentBoxes({ move, rooms, items, boxes }: Plan): boolean {
+  const roomIds = new Set(rooms.map((row) => row.id));
+  const boxIds = new Set(boxes.map((row) => row.id));
+  return (
+    boxes.every((row, index) => row.number < (boxes[index + 1]?.number ?? move.nextBoxNumber)) &&
+    boxes.every((row) => (row.roomId === null ? !row.isOpen : roomIds.has(row.roomId))) &&
+    areUnique(boxes.filter((row) => row.isOpen).map((row) => row.roomId)) &&
+    items.every((row) => row.boxId === null || (row.packed && boxIds.has(row.boxId)))
+  );
+}
+
+/** Version 1 lacks `boxes`, `boxId` and `nextBoxNumber`. Their defaults migrate it. */
 const planFields: v.GenericSchema<unknown, Plan> = v.object({
   move,
   rooms: v.pipe(v.array(room), v.maxLength(MAX_ROOM_COUNT)),
   items: v.pipe(v.array(item), v.maxLength(MAX_ITEM_COUNT)),
   milestones: v.pipe(v.array(milestone), v.length(MILESTONE_KEYS.length)),
+  boxes: v.optional(v.pipe(v.array(box), v.maxLength(MAX_BOX_COUNT)), []),
 });
 
 export const backupSchema = v.object({

@@ -1,4 +1,4 @@
-import { MAX_ITEM_COUNT, MAX_ROOM_COUNT } from '../../constants/limits';
+import { MAX_BOX_COUNT, MAX_ITEM_COUNT, MAX_ROOM_COUNT } from '../../constants/limits';
 import { strings } from '../../locales/en';
 import { getNameKey } from '../text';
 import type { Room } from '../types';
@@ -6,6 +6,10 @@ import { UserFacingError } from '../UserFacingError';
 
 export function assertItemCount(itemCount: number): void {
   if (itemCount > MAX_ITEM_COUNT) throw new UserFacingError(strings.limits.items);
+}
+
+export function assertBoxCount(boxCount: number): void {
+  if (boxCount > MAX_BOX_COUNT) throw new UserFacingError(strings.limits.boxes);
 }
 
 export function assertRoomCount(roomCount: number): void {

@@ -1,3 +1,4 @@
+import { findOpenBox } from '../boxes';
 import { appendRows } from '../ordering';
 import type { NewItem } from '../rows';
 import type { Item, ItemDetails, Plan, Timestamp } from '../types';
@@ -24,13 +25,36 @@ export function updateItems(plan: Plan, itemIds: string[], changes: ItemChanges)
   return mapItems(plan, itemIds, (item) => ({ ...item, ...changes }));
 }
 
+function packItem(item: Item, boxId: string | null, now: Timestamp): Item {
+  return { ...item, packed: true, packedAt: item.packedAt ?? now, boxId };
+}
+
+export function unpackItem(item: Item): Item {
+  return item.packed ? { ...item, packed: false, packedAt: null, boxId: null } : item;
+}
+
+/** Packing puts an item into the open box of its room. Unpacking takes it out of its box. */
 export function setItemsPacked(
   plan: Plan,
   itemIds: string[],
   packed: boolean,
   now: Timestamp,
 ): Plan {
+  if (!packed) return mapItems(plan, itemIds, unpackItem);
+  const openBoxes = plan.boxes.filter((box) => box.isOpen);
   return mapItems(plan, itemIds, (item) =>
-    item.packed === packed ? item : { ...item, packed, packedAt: packed ? now : null },
+    item.packed ? item : packItem(item, findOpenBox(openBoxes, item.roomId)?.id ?? null, now),
+  );
+}
+
+/** Setting a box packs the item. Clearing it leaves the item packed. */
+export function setItemsBox(
+  plan: Plan,
+  itemIds: string[],
+  boxId: string | null,
+  now: Timestamp,
+): Plan {
+  return mapItems(plan, itemIds, (item) =>
+    boxId === null ? { ...item, boxId } : packItem(item, boxId, now),
   );
 }

@@ -1,5 +1,6 @@
 import { updateById } from '../collections';
 import type { LocalDate, Move, Plan, Timestamp } from '../types';
+import { unpackItem } from './items';
 
 export function setMovingDate(plan: Plan, movingDate: LocalDate): Plan {
   return { ...plan, move: { ...plan.move, movingDate } };
@@ -21,11 +22,17 @@ export function restartMove(
   newMove: Pick<Move, 'id' | 'movingDate' | 'createdAt'>,
 ): Plan {
   return {
-    move: { ...plan.move, ...newMove },
+    move: { ...plan.move, ...newMove, nextBoxNumber: 1 },
     rooms: plan.rooms,
-    items: plan.items.map((item) =>
-      item.packed ? { ...item, packed: false, packedAt: null } : item,
-    ),
+    items: plan.items.map(unpackItem),
     milestones: plan.milestones.map((milestone) => ({ ...milestone, done: false, doneAt: null })),
+    boxes: [],
   };
+}
+
+/** An older backup of the same move must not cause later box numbers to be issued again. */
+export function replacePlan(current: Plan | null, replacement: Plan): Plan {
+  if (current?.move.id !== replacement.move.id) return replacement;
+  const nextBoxNumber = Math.max(current.move.nextBoxNumber, replacement.move.nextBoxNumber);
+  return { ...replacement, move: { ...replacement.move, nextBoxNumber } };
 }

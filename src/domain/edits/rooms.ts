@@ -26,9 +26,14 @@ export function reorderRoom(plan: Plan, roomId: string, targetIndex: number): Pl
   return { ...plan, rooms: rooms.map((other, sortOrder) => ({ ...other, sortOrder })) };
 }
 
+/** Deletes a room with its items and boxes, except boxes that hold items of other rooms. */
 export function deleteRoom(plan: Plan, roomId: string): Plan {
   const items = plan.items.filter((item) => item.roomId !== roomId);
-  return { ...plan, rooms: plan.rooms.filter((room) => room.id !== roomId), items };
+  const usedBoxIds = new Set(items.map((item) => item.boxId));
+  const boxes = plan.boxes
+    .filter((box) => box.roomId !== roomId || usedBoxIds.has(box.id))
+    .map((box) => (box.roomId === roomId ? { ...box, roomId: null, isOpen: false } : box));
+  return { ...plan, rooms: plan.rooms.filter((room) => room.id !== roomId), items, boxes };
 }
 
 export type RoomContents = { room: NewRoom; items: NewItem[] };
