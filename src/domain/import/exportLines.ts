@@ -1,0 +1,31 @@
+import { strings } from '../../locales/en';
+import type { LineContent } from './types';
+
+// These patterns match the output of `exportText.ts`. Item and room lines are recognised by their
+// suffix, so a name that contains markup or a quantity is read back unchanged.
+const HEADER = /^Moving checklist — moving date \d{4}-\d\d-\d\d — .+ — \d+% packed$/;
+const ITEM =
+  /^\[(?<packed>[x ])\] (?<name>.+) ×(?<quantity>\d+) \((?<category>Fragile|Heavy|General), (?<priority>HIGH|MEDIUM|LOW)\)$/i;
+const ROOM = /^(?<roomName>.+) \(\d+\/\d+\)$/;
+const TIMELINE_LINE = /^Timeline$|^\[[x ]\] .+ — suggested \d{4}-\d\d-\d\d/i;
+const BOXES_LINE =
+  /^Boxes$|^(?:Total: \S+ box(?:es)?|Not in a box: \S+ items?|Box \d+|Missing boxes) — /;
+
+export function isExportLine(text: string): boolean {
+  return HEADER.test(text) || ITEM.test(text);
+}
+
+/** Returns null for a line that the app's export would not contain. */
+export function parseExportLine(text: string): LineContent | null {
+  const { name, ...fields } = ITEM.exec(text)?.groups ?? {};
+  if (name) return { kind: 'item', item: { name, ...fields } };
+
+  const roomName = ROOM.exec(text)?.groups?.roomName;
+  if (roomName) return { kind: 'heading', roomName, keepIfEmpty: true };
+
+  const reasons = strings.importSkipReasons;
+  if (HEADER.test(text)) return { kind: 'skipped', reason: reasons.exportHeader };
+  if (TIMELINE_LINE.test(text)) return { kind: 'skipped', reason: reasons.exportTimeline };
+  if (BOXES_LINE.test(text)) return { kind: 'skipped', reason: reasons.exportBoxes };
+  return null;
+}
