@@ -1,0 +1,46 @@
+import memoizeOne from 'memoize-one';
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import { calculateDaysLeft } from '../domain/dates';
+import { calculateProgress, type PlanProgress } from '../domain/progress';
+import type { LocalDate, Plan } from '../domain/types';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import type { Actions, AppStore } from './appStore';
+import { requirePlan, type AppState } from './state';
+
+export const AppStoreContext = createContext<AppStore | null>(null);
+
+const getCachedProgress = memoizeOne(calculateProgress);
+
+export function useAppStore(): AppStore {
+  return useRequiredContext(AppStoreContext, 'AppStoreContext');
+}
+
+export function useActions(): Actions {
+  return useAppStore().actions;
+}
+
+export function useAppState<T>(selector: (state: AppState) => T): T {
+  return useStore(useAppStore().store, selector);
+}
+
+/** For components that are mounted only while a plan exists. */
+export function usePlan<T>(selector: (plan: Plan) => T): T {
+  return useAppState((state) => selector(requirePlan(state)));
+}
+
+export function useProgress(): PlanProgress {
+  return usePlan((plan) => getCachedProgress(plan.items));
+}
+
+export function useToday(): LocalDate {
+  return useAppState((state) => state.today);
+}
+
+export function useDaysLeft(): number {
+  return calculateDaysLeft(
+    usePlan((plan) => plan.move.movingDate),
+    useToday(),
+  );
+}
