@@ -139,23 +139,24 @@ export const strings = {
     resetFailed: "Couldn't reset, try again",
   },
   welcome: {
+    cartonLabels: ['Kitchen', 'Books', 'Fragile'],
     skip: 'Skip',
     start: 'Start',
     page: (number: number, count: number) => `Page ${number} of ${count}`,
     rooms: {
-      title: 'Pack one room at a time',
+      title: 'Pack one room\nat a time',
       message: 'Start with a ready-made list for every room, then make it yours.',
     },
     countdown: {
-      title: 'Always know where you stand',
+      title: 'Always know\nwhere you stand',
       message: 'A countdown and four milestones keep you on pace for the day.',
     },
     movingDay: {
-      title: 'Leave nothing behind',
+      title: 'Leave nothing\nbehind',
       message: 'On the day, one list shows all that is left, most urgent first.',
     },
     privacy: {
-      title: 'Your list stays on your phone',
+      title: 'Your list stays\non your phone',
       message: 'No account and no internet. Share it with helpers when you choose.',
     },
   },
@@ -223,6 +224,7 @@ export const strings = {
     title: 'Your move',
     overall: 'Overall',
     rooms: 'Rooms',
+    readyToGo: 'Ready to go',
     milestonesDone: 'All four milestones are done',
   },
   rooms: {
@@ -270,7 +272,8 @@ export const strings = {
     increase: 'Increase quantity',
     decrease: 'Decrease quantity',
     notePlaceholder: 'Add a note',
-    hasNote: 'Note',
+    nameWithQuantity: ({ name, quantity }: { name: string; quantity: number }) =>
+      quantity > 1 ? `${name} ×${quantity}` : name,
   },
   discard: {
     title: 'Discard changes?',
@@ -291,6 +294,7 @@ export const strings = {
   },
   selection: {
     start: 'Select',
+    end: 'Cancel selection',
     selectAll: 'Select all',
     selectNone: 'Select none',
     selectItem: (name: string) => `Select ${name}`,
@@ -351,7 +355,7 @@ export const strings = {
     missing: 'Missing',
     shareMissing: 'Share missing boxes',
     label: 'Label',
-    labelPlaceholder: 'Label, such as “Mugs and tea”',
+    labelPlaceholder: 'Optional, such as “Mugs and tea”',
     openFirst: 'Open first',
     openFirstHint: 'For what you need on the first night.',
     stillPacking: 'Still packing',

@@ -11,6 +11,8 @@ export type DatePickerProps = {
   onPick: (date: LocalDate) => void;
 };
 
+export type Subscription = { remove: () => void };
+
 export type ShareOptions = { mimeType: string; UTI: string };
 
 /** Everything that differs outside a phone. The entry point passes it to `App`. */
@@ -30,7 +32,10 @@ export type Services = {
   };
   copyToClipboard: (text: string) => Promise<void>;
   haptics: { playTick: () => void; playSuccess: () => void };
-  isScreenReaderEnabled: () => Promise<boolean>;
+  /** The listener returns true to consume a press of Android's back button. */
+  addBackListener: (listener: () => boolean) => Subscription;
+  /** Calls the listener with the current state, and again on each change. */
+  addScreenReaderListener: (listener: (isEnabled: boolean) => void) => Subscription;
   /** Sets the scheme of keyboards, pickers and other system views. */
   setColorScheme: (scheme: 'light' | 'dark' | 'auto') => void;
   /** Opened as an overlay, which it closes itself. */

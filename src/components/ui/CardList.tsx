@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { createStyleHook, radii, spacing } from '../../theme';
+import { Separator } from './Card';
+import { useScrollPadding } from './Screen';
+
+/** FlashList otherwise scrolls to keep a row in view when a filter inserts rows above it. */
+export const NO_SCROLL_ANCHORING = { disabled: true };
+
+type Props<Row> = {
+  ref?: Ref<FlashListRef<Row>>;
+  rows: Row[];
+  getKey: (row: Row) => string;
+  renderRow: (row: Row) => ReactNode;
+  header?: ReactElement;
+  emptyMessage?: ReactElement;
+};
+
+/** A virtualised full-screen list whose rows look like one card. */
+export function CardList<Row>({
+  ref,
+  rows,
+  getKey,
+  renderRow,
+  header,
+  emptyMessage,
+}: Props<Row>): ReactNode {
+  const styles = useStyles();
+  const scrollPadding = useScrollPadding();
+  const lastIndex = rows.length - 1;
+
+  function renderCell({ item, index }: ListRenderItemInfo<Row>): ReactElement {
+    return (
+      <View style={[styles.cell, index === 0 && styles.first, index === lastIndex && styles.last]}>
+        {index > 0 && <Separator style={styles.separator} />}
+        {renderRow(item)}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      keyExtractor={getKey}
+      renderItem={renderCell}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyMessage}
+      contentContainerStyle={scrollPadding}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    />
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  cell: { backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  separator: { position: 'absolute', left: spacing.md, right: spacing.md },
+}));

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  getMaxFontScale,
+  textStyles,
+  useColors,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+type Props = TextProps & { variant?: TextVariant; color?: ColorName };
+
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[textStyles[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
