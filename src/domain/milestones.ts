@@ -1,5 +1,5 @@
 import { addCalendarDays } from './dates';
-import type { Item, LocalDate, Milestone, MilestoneKey } from './types';
+import type { Category, Item, LocalDate, Milestone, MilestoneKey } from './types';
 
 const DAYS_BEFORE_MOVE: Record<MilestoneKey, number> = {
   SORTING: 28,
@@ -12,10 +12,13 @@ export function getSuggestedDate(key: MilestoneKey, movingDate: LocalDate): Loca
   return addCalendarDays(movingDate, -DAYS_BEFORE_MOVE[key]);
 }
 
-/** Counts the unpacked items in the milestone's category. Returns null when it has no category. */
-export function countMilestoneItems(key: MilestoneKey, items: Item[]): number | null {
-  if (key !== 'FRAGILE' && key !== 'HEAVY') return null;
-  return items.filter((item) => item.category === key && !item.packed).length;
+/** Returns the category whose remaining items the milestone counts, if any. */
+export function getMilestoneCategory(key: MilestoneKey): Category | null {
+  return key === 'FRAGILE' || key === 'HEAVY' ? key : null;
+}
+
+export function countUnpackedItems(items: Item[], category: Category): number {
+  return items.filter((item) => item.category === category && !item.packed).length;
 }
 
 export function findNextMilestone(milestones: Milestone[]): Milestone | undefined {

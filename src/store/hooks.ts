@@ -1,9 +1,15 @@
 import memoizeOne from 'memoize-one';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { calculateDaysLeft } from '../domain/dates';
-import { calculateProgress, type PlanProgress } from '../domain/progress';
+import {
+  calculateProgress,
+  getRoomProgress,
+  type PlanProgress,
+  type Progress,
+} from '../domain/progress';
 import type { LocalDate, Plan } from '../domain/types';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Actions, AppStore } from './appStore';
@@ -32,6 +38,10 @@ export function usePlan<T>(selector: (plan: Plan) => T): T {
 
 export function useProgress(): PlanProgress {
   return usePlan((plan) => getCachedProgress(plan.items));
+}
+
+export function useRoomProgress(roomId: string): Progress {
+  return usePlan(useShallow((plan) => getRoomProgress(getCachedProgress(plan.items), roomId)));
 }
 
 export function useToday(): LocalDate {

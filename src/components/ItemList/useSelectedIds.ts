@@ -1,0 +1,8 @@
+import type { Item } from '../../domain/types';
+import { useListState } from './ListStateProvider';
+
+/** Returns the selection without the items that a filter hides, which no action may change. */
+export function useSelectedIds(visibleItems: Item[]): string[] {
+  const selectedIds = useListState((state) => state.selectedIds);
+  return visibleItems.map((item) => item.id).filter((id) => selectedIds?.has(id));
+}

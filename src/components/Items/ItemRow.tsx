@@ -1,0 +1,97 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findById } from '../../domain/collections';
+import type { Item } from '../../domain/types';
+import { strings } from '../../locales/en';
+import { useServices } from '../../services/ServicesContext';
+import { usePlan } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { BOX_ICON } from '../icons';
+import { Checkbox, joinLabels, Tag, Touchable } from '../ui';
+import { describeItem, ItemSummary } from './ItemSummary';
+import { SelectableRow } from './SelectableRow';
+
+type Props = {
+  item: Item;
+  showsRoom: boolean;
+  isLarge?: boolean;
+  /** Defined only in selection mode, where a tap calls `onSelect`. */
+  isSelected?: boolean;
+  onPackedChange: (item: Item, packed: boolean) => void;
+  onEdit: (item: Item) => void;
+  onSelect?: (itemId: string) => void;
+};
+
+export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
+  const { item, showsRoom, isLarge, isSelected, onPackedChange, onEdit, onSelect } = props;
+  const { haptics } = useServices();
+  const roomName = usePlan((plan) =>
+    showsRoom ? findById(plan.rooms, item.roomId)?.name : undefined,
+  );
+  const boxNumber = usePlan((plan) => findById(plan.boxes, item.boxId)?.number);
+  const boxName = boxNumber !== undefined && strings.boxes.name(boxNumber);
+  const isSelecting = isSelected !== undefined;
+  const description = joinLabels(roomName, boxName, describeItem(item));
+
+  const summary = (
+    <ItemSummary item={item} isDimmed={item.packed} roomName={roomName}>
+      {boxName && <Tag icon={BOX_ICON} label={boxName} />}
+      {isSelecting && item.packed && !boxName && (
+        <Tag icon="check" label={strings.itemFields.packed} />
+      )}
+    </ItemSummary>
+  );
+
+  function handlePackedChange(packed: boolean): void {
+    haptics.playTick();
+    onPackedChange(item, packed);
+  }
+
+  if (isSelecting) {
+    return (
+      <SelectableRow
+        name={item.name}
+        isSelected={isSelected}
+        accessibilityHint={joinLabels(item.packed && strings.itemFields.packed, description)}
+        onPress={() => onSelect?.(item.id)}
+        style={styles.selectable}
+      >
+        {summary}
+      </SelectableRow>
+    );
+  }
+  return (
+    <View style={[styles.row, isLarge && styles.large]}>
+      <Checkbox
+        label={item.name}
+        isChecked={item.packed}
+        size={isLarge ? 32 : 26}
+        onChange={handlePackedChange}
+      />
+      <Touchable
+        aria-label={strings.items.edit(item.name)}
+        aria-valuetext={description}
+        onPress={() => onEdit(item)}
+        onLongPress={onSelect && (() => onSelect(item.id))}
+        style={styles.summary}
+      >
+        {summary}
+      </Touchable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: 64, flexDirection: 'row' },
+  large: { minHeight: 72 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: spacing.xs,
+    paddingRight: spacing.md,
+  },
+  selectable: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,52 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { BoxesScreen } from '../screens/Boxes/BoxesScreen';
+import { PackingDayScreen } from '../screens/PackingDay/PackingDayScreen';
+import { QuizScreen } from '../screens/Quiz/QuizScreen';
+import { RoomScreen } from '../screens/Room/RoomScreen';
+import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
+import { useAppState } from '../store/hooks';
+import { useActiveScheme, useColors } from '../theme';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** The stored settings decide which routes exist, so Back cannot reach a wiped plan. */
+export function RootNavigator(): ReactNode {
+  const { setupComplete, onboardingSeen } = useAppState((state) => state.settings);
+  const { background } = useColors();
+  const isDark = useActiveScheme() === 'dark';
+  const isMotionReduced = useReducedMotion();
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      >
+        {!setupComplete && !onboardingSeen && (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        {!setupComplete && onboardingSeen && <Stack.Screen name="Quiz" component={QuizScreen} />}
+        {setupComplete && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Room" component={RoomScreen} />
+            <Stack.Screen name="PackingDay" component={PackingDayScreen} />
+            <Stack.Screen name="Boxes" component={BoxesScreen} />
+            {/* The iOS back swipe would conflict with the swiper and discard the quiz answers. */}
+            <Stack.Group screenOptions={{ gestureEnabled: false }}>
+              <Stack.Screen name="WelcomeGuide" component={WelcomeScreen} />
+              <Stack.Screen name="RetakeQuiz" component={QuizScreen} />
+            </Stack.Group>
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { ListStateProvider } from '../components/ItemList/ListStateProvider';
+import { AllItemsScreen } from '../screens/AllItems/AllItemsScreen';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { TimelineScreen } from '../screens/Timeline/TimelineScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  return (
+    // The tab bar shares the list state of All items: it adds items and yields to a selection.
+    <ListStateProvider>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+        <Tabs.Screen name="AllItems" component={AllItemsScreen} />
+        <Tabs.Screen name="Timeline" component={TimelineScreen} />
+        <Tabs.Screen name="Settings" component={SettingsScreen} />
+      </Tabs.Navigator>
+    </ListStateProvider>
+  );
+}

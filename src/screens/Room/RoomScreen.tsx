@@ -1,0 +1,78 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+
+import { ItemList } from '../../components/ItemList/ItemList';
+import { ListStateProvider, useListState } from '../../components/ItemList/ListStateProvider';
+import { SelectionDock } from '../../components/ItemList/SelectionDock';
+import { SelectionTitleBar } from '../../components/ItemList/SelectionTitleBar';
+import { useFilteredItems } from '../../components/ItemList/useFilteredItems';
+import { BackButton } from '../../components/Layout/BackButton';
+import { Button, EmptyMessage, Screen, TitleBar, useOpenOverlay } from '../../components/ui';
+import { findOpenBox } from '../../domain/boxes';
+import { findById } from '../../domain/collections';
+import type { Item, Room } from '../../domain/types';
+import { strings } from '../../locales/en';
+import type { StackScreenProps } from '../../navigation/routes';
+import { usePlan } from '../../store/hooks';
+import { OpenBoxBar } from './OpenBoxBar';
+import { QuickAddDock } from './QuickAddDock';
+import { RoomHeading } from './RoomHeading';
+import { RoomMenuButton } from './RoomMenuButton';
+import { StartBoxButton } from './StartBoxButton';
+import { SuggestionsSheet } from './SuggestionsSheet';
+
+function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
+  const openOverlay = useOpenOverlay();
+  return (
+    <EmptyMessage illustration="empty" message={strings.rooms.empty}>
+      <Button
+        variant="secondary"
+        icon="playlist-plus"
+        label={strings.suggestions.action}
+        onPress={() => openOverlay(<SuggestionsSheet room={room} roomItems={[]} />)}
+      />
+    </EmptyMessage>
+  );
+}
+
+function RoomDetail({ room }: { room: Room }): ReactNode {
+  const list = useRef<FlashListRef<Item>>(null);
+  const roomItems = usePlan((plan) => plan.items).filter((item) => item.roomId === room.id);
+  const visibleItems = useFilteredItems(roomItems);
+  const openBox = usePlan((plan) => findOpenBox(plan.boxes, room.id));
+  const isSelecting = useListState((state) => state.selectedIds !== null);
+
+  return (
+    <Screen avoidsKeyboard>
+      {isSelecting ? (
+        <SelectionTitleBar visibleItems={visibleItems} />
+      ) : (
+        <TitleBar leading={<BackButton />}>
+          {!openBox && <StartBoxButton room={room} />}
+          <RoomMenuButton room={room} roomItems={roomItems} />
+        </TitleBar>
+      )}
+      {openBox && <OpenBoxBar box={openBox} />}
+      <ItemList
+        ref={list}
+        roomId={room.id}
+        visibleItems={visibleItems}
+        itemCount={roomItems.length}
+        header={<RoomHeading room={room} />}
+        emptyMessage={<EmptyRoomMessage room={room} />}
+      />
+      {isSelecting && <SelectionDock visibleItems={visibleItems} />}
+      <QuickAddDock
+        room={room}
+        isHidden={isSelecting}
+        onAdded={() => list.current?.scrollToEnd()}
+      />
+    </Screen>
+  );
+}
+
+export function RoomScreen({ route }: StackScreenProps<'Room'>): ReactNode {
+  const room = usePlan((plan) => findById(plan.rooms, route.params.roomId));
+  // The room is absent between its deletion and the navigation that follows.
+  return <ListStateProvider>{room && <RoomDetail room={room} />}</ListStateProvider>;
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { BOX_ICON } from '../../components/icons';
+import { TextButton, useOpenOverlay } from '../../components/ui';
+import type { Room } from '../../domain/types';
+import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
+import { strings } from '../../locales/en';
+import { useActions } from '../../store/hooks';
+import { spacing } from '../../theme';
+import { NewBoxSheet } from './NewBoxSheet';
+
+export function StartBoxButton({ room }: { room: Room }): ReactNode {
+  const { startBox } = useActions();
+  const openOverlay = useOpenOverlay();
+  const startAndShowBox = useExclusiveHandler(async () => {
+    const box = await startBox(room.id);
+    if (box) openOverlay(<NewBoxSheet boxNumber={box.number} roomName={room.name} />);
+  });
+  return (
+    <TextButton
+      variant="label"
+      icon={BOX_ICON}
+      label={strings.boxes.start}
+      onPress={startAndShowBox}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexShrink: 1, paddingHorizontal: spacing.xs } });
