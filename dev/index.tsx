@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import { createPreviewServices } from './previewServices';
 import { App } from '../src/App';
 import { nativeServices } from '../src/services/nativeServices';
-import { createPreviewServices } from './previewServices';
 
 const services =
   Platform.OS === 'web'

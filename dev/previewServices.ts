@@ -1,9 +1,9 @@
-import { nativeServices } from '../src/services/nativeServices';
-import type { Services, Subscription } from '../src/services/types';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
 import { injectFault } from './faults';
 import { createSampleDriver } from './sampleDatabase';
+import { nativeServices } from '../src/services/nativeServices';
+import type { Services, Subscription } from '../src/services/types';
 
 const backListeners = new Set<() => boolean>();
 

@@ -1,10 +1,10 @@
+import { createSamplePlan, type SampleOptions } from './samplePlan';
 import { MAX_BOX_COUNT, MAX_ITEM_COUNT, MAX_ROOM_COUNT } from '../src/constants/limits';
 import type { DatabaseDriver } from '../src/db/connection';
 import { readSchemaVersion } from '../src/db/migrations';
 import { openDatabase } from '../src/db/openDatabase';
 import { saveAppData } from '../src/db/repository';
 import { createSqliteDriver } from '../src/services/sqliteDriver';
-import { createSamplePlan, type SampleOptions } from './samplePlan';
 
 function parseOptions(query: URLSearchParams): SampleOptions {
   function readInteger(name: string, defaultValue: number, min: number, max: number): number {

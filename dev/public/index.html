@@ -24,6 +24,10 @@
       [dir='auto'] {
         min-width: 0;
       }
+      /* A browser would scroll a sheet's frame to a field that has focus while the sheet slides in. */
+      [role='dialog'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>

@@ -3,13 +3,13 @@ import { parseArgs } from 'node:util';
 
 import type { Browser } from 'playwright-core';
 
-import { AppPage, PHONE_VIEWPORT } from '../support/AppPage';
-import { launchBrowser } from '../support/browser';
-import { startPreviewServer } from '../support/previewServer';
 import { EDGE_JOURNEYS } from './edgeJourneys';
 import type { Journey } from './Journey';
 import { enlargeText } from './largeText';
 import { MAIN_JOURNEYS } from './mainJourneys';
+import { AppPage, PHONE_VIEWPORT } from '../support/AppPage';
+import { launchBrowser } from '../support/browser';
+import { startPreviewServer } from '../support/previewServer';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../artifacts/screenshots');
 
@@ -22,8 +22,18 @@ const DEVICES = [
 
 type Variant = { device: (typeof DEVICES)[number]; colorScheme: 'light' | 'dark' };
 
-async function captureJourney(browser: Browser, origin: string, journey: Journey, { device, colorScheme }: Variant): Promise<void> {
-  const page = await browser.newPage({ viewport: device.viewport, colorScheme, deviceScaleFactor: 2, hasTouch: true });
+async function captureJourney(
+  browser: Browser,
+  origin: string,
+  journey: Journey,
+  { device, colorScheme }: Variant,
+): Promise<void> {
+  const page = await browser.newPage({
+    viewport: device.viewport,
+    colorScheme,
+    deviceScaleFactor: 2,
+    hasTouch: true,
+  });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
   await page.goto(`${origin}/?${journey.query}`);
@@ -37,15 +47,24 @@ async function captureJourney(browser: Browser, origin: string, journey: Journey
     await app.waitForTransition();
     screenNumber += 1;
     const fileName = `${journey.name}-${String(screenNumber).padStart(2, '0')}-${name}.png`;
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${device.name}-${colorScheme}`, fileName) });
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${device.name}-${colorScheme}`, fileName),
+    });
   }, app);
   await page.close();
 }
 
 async function main(): Promise<void> {
-  const { values } = parseArgs({ options: { device: { type: 'string', multiple: true }, journey: { type: 'string', multiple: true } } });
+  const { values } = parseArgs({
+    options: {
+      device: { type: 'string', multiple: true },
+      journey: { type: 'string', multiple: true },
+    },
+  });
   const devices = DEVICES.filter(({ name }) => values.device?.includes(name) ?? true);
-  const journeys = [...MAIN_JOURNEYS, ...EDGE_JOURNEYS].filter(({ name }) => values.journey?.includes(name) ?? true);
+  const journeys = [...MAIN_JOURNEYS, ...EDGE_JOURNEYS].filter(
+    ({ name }) => values.journey?.includes(name) ?? true,
+  );
   const [server, browser] = await Promise.all([startPreviewServer(), launchBrowser()]);
   try {
     for (const device of devices) {

@@ -20,7 +20,10 @@ export class AppPage {
   }
 
   getField(name: string | RegExp): Locator {
-    return this.page.getByLabel(name, { exact: true }).and(this.page.locator('input, textarea, select')).last();
+    return this.page
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator('input, textarea, select'))
+      .last();
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
@@ -51,7 +54,9 @@ export class AppPage {
   async chooseFile(buttonName: string, contents: string | Buffer): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.pressControls(buttonName);
-    await (await fileChooser).setFiles({ name: 'file.txt', mimeType: 'text/plain', buffer: Buffer.from(contents) });
+    await (
+      await fileChooser
+    ).setFiles({ name: 'file.txt', mimeType: 'text/plain', buffer: Buffer.from(contents) });
   }
 
   /** Presses a button that shares a file, and returns the file's text. */
@@ -61,7 +66,10 @@ export class AppPage {
     return readFile(await (await download).path(), 'utf8');
   }
 
-  async dragPointer(start: { x: number; y: number }, offset: { x: number; y: number }): Promise<void> {
+  async dragPointer(
+    start: { x: number; y: number },
+    offset: { x: number; y: number },
+  ): Promise<void> {
     const { mouse } = this.page;
     await mouse.move(start.x, start.y);
     await mouse.down();

@@ -11,7 +11,9 @@ export type PreviewServer = { origin: string; close: () => void };
 
 /** Serves the output of `npm run preview:build` on a free loopback port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
-  const server = createServer((request, response) => serveFiles(request, response, { public: PREVIEW_DIRECTORY }));
+  const server = createServer((request, response) =>
+    serveFiles(request, response, { public: PREVIEW_DIRECTORY }),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
   return { origin: `http://127.0.0.1:${port}`, close: () => server.close() };

@@ -1,6 +1,6 @@
+import type { IconName } from './ui';
 import { findSimilarTemplate } from '../domain/suggestions';
 import type { Category } from '../domain/types';
-import type { IconName } from './ui';
 
 export const BOX_ICON: IconName = 'package-variant-closed';
 

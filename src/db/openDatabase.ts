@@ -1,7 +1,7 @@
-import type { AppData } from '../domain/types';
 import type { DatabaseDriver, SqlConnection } from './connection';
 import { NewerSchemaError, readSchemaVersion, runMigrations } from './migrations';
 import { loadAppData } from './repository';
+import type { AppData } from '../domain/types';
 
 export type OpenDatabase = { connection: SqlConnection; data: AppData };
 export type DatabaseFailure = 'newerSchema' | 'diskFull' | 'corrupt' | 'unknown';

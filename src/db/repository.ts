@@ -1,7 +1,7 @@
-import type { AppData, Plan, Settings, ThemeSetting } from '../domain/types';
 import { runTransaction, type SqlConnection } from './connection';
 import { readRows, writeRows } from './tableRows';
 import { BOXES_TABLE, ITEMS_TABLE, MILESTONES_TABLE, MOVES_TABLE, ROOMS_TABLE } from './tables';
+import type { AppData, Plan, Settings, ThemeSetting } from '../domain/types';
 
 type SettingsRow = { theme: ThemeSetting; onboardingSeen: number; setupComplete: number };
 

@@ -1,6 +1,6 @@
-import { diffRows } from '../domain/rowDiff';
 import type { SqlConnection } from './connection';
 import type { Table } from './tables';
+import { diffRows } from '../domain/rowDiff';
 
 export async function readRows<Row>(connection: SqlConnection, table: Table<Row>): Promise<Row[]> {
   const fields = Object.entries(table.columns).map(([column, type]) =>

@@ -5,8 +5,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { strings } from '../locales/en';
 import type { LocalDate, Timestamp } from './types';
+import { strings } from '../locales/en';
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalDate(instant: Date | Timestamp): LocalDate {

@@ -1,4 +1,3 @@
-import { strings } from '../locales/en';
 import { countArrivedBoxes, summarizeBoxes, type BoxSummary } from './boxes';
 import { groupBy } from './collections';
 import { calculateDaysLeft, formatCountdown, toLocalDate } from './dates';
@@ -7,6 +6,7 @@ import { sortForPackingDay } from './ordering';
 import { calculatePercent, calculateProgress, getRoomProgress } from './progress';
 import type { TextFile } from './textFile';
 import type { Item, LocalDate, Plan, Room } from './types';
+import { strings } from '../locales/en';
 
 // The wording in this module is a file format: `import/exportLines.ts` parses it.
 

@@ -1,4 +1,3 @@
-import { ESSENTIAL_TERMS, TERMS_BY_CATEGORY } from '../constants/householdItems';
 import { calculatePriority } from './seeding';
 import { collapseWhitespace, sanitizeName } from './text';
 import {
@@ -9,6 +8,7 @@ import {
   type Priority,
 } from './types';
 import { validateItemName, validateQuantity, type ValidationMessage } from './validation';
+import { ESSENTIAL_TERMS, TERMS_BY_CATEGORY } from '../constants/householdItems';
 
 const QUANTITY_PATTERNS = [
   // "6x Mugs" and "6 x Mugs", but not the dimensions in "2 x 4 timber".

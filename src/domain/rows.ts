@@ -1,6 +1,6 @@
-import { ROOM_TEMPLATES, type SeedTemplate } from '../constants/templates';
 import { getNameKey } from './text';
 import type { Item, ItemDetails, Room, RowContext } from './types';
+import { ROOM_TEMPLATES, type SeedTemplate } from '../constants/templates';
 
 /** Rows receive their `sortOrder` when they are added to a plan. */
 export type NewRoom = Omit<Room, 'sortOrder'>;

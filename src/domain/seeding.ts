@@ -1,5 +1,3 @@
-import type { TemplateItem } from '../constants/templates';
-import { strings } from '../locales/en';
 import { appendRows } from './ordering';
 import { createItem, createRoom, findPresetTemplate } from './rows';
 import {
@@ -11,6 +9,8 @@ import {
   type Priority,
   type RowContext,
 } from './types';
+import type { TemplateItem } from '../constants/templates';
+import { strings } from '../locales/en';
 
 export type QuizAnswers = {
   movingDate: LocalDate;

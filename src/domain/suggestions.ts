@@ -1,9 +1,9 @@
+import { findPresetTemplate } from './rows';
 import {
   FORGOTTEN_ITEMS_TEMPLATE,
   ROOM_TEMPLATES,
   type SeedTemplate,
 } from '../constants/templates';
-import { findPresetTemplate } from './rows';
 
 export const SUGGESTION_TEMPLATES: SeedTemplate[] = [...ROOM_TEMPLATES, FORGOTTEN_ITEMS_TEMPLATE];
 

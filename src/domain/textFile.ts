@@ -1,10 +1,10 @@
+import { UserFacingError } from './UserFacingError';
 import {
   BYTES_PER_MEGABYTE,
   MAX_BACKUP_MEGABYTES,
   MAX_IMPORT_MEGABYTES,
 } from '../constants/limits';
 import { strings } from '../locales/en';
-import { UserFacingError } from './UserFacingError';
 
 export type TextFile = { name: string; text: string };
 

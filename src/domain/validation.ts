@@ -1,3 +1,4 @@
+import { countCodePoints, getNameKey, sanitizeName, sanitizeNote } from './text';
 import {
   MAX_BOX_LABEL_LENGTH,
   MAX_ITEM_NAME_LENGTH,
@@ -7,7 +8,6 @@ import {
   MAX_ROOM_NAME_LENGTH,
 } from '../constants/limits';
 import { strings } from '../locales/en';
-import { countCodePoints, getNameKey, sanitizeName, sanitizeNote } from './text';
 
 /** The message to show, or undefined for valid input. */
 export type ValidationMessage = string | undefined;

@@ -29,11 +29,10 @@ export const strings = {
     add: (subject: string) => `Add ${subject}`,
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     delete: 'Delete',
-    dismiss: 'Dismiss',
     done: 'Done',
     next: 'Next',
+    nothingToAdd: 'Nothing to add',
     ok: 'OK',
     save: 'Save',
     tryAgain: 'Try again',
@@ -170,7 +169,7 @@ export const strings = {
     confirm: 'Confirm',
     date: {
       title: 'When are you moving?',
-      message: 'A best guess is fine. You can change it later.',
+      message: 'A best guess is fine for now.',
       choose: 'Choose a date',
       hint: 'Today or later',
       inWeeks: (count: number) => `In ${count} weeks`,
@@ -178,16 +177,15 @@ export const strings = {
     rooms: {
       title: 'Which rooms are you packing?',
       message: 'Each one starts with a list you can edit.',
-      required: 'Choose at least one room',
     },
     priorities: {
-      title: 'What matters most to you?',
-      message: 'Choose any, or none. HIGH means pack first.',
+      title: 'What matters most?',
+      message: 'All optional. HIGH means pack first.',
       focusFragileFirst: { title: 'Fragile first', message: 'Breakables start as HIGH.' },
-      focusHeavyEarly: { title: 'Heavy early', message: 'Heavy things start at MEDIUM or above.' },
+      focusHeavyEarly: { title: 'Heavy early', message: 'Heavy is at least MEDIUM.' },
       focusEssentialsLast: {
         title: 'Essentials last',
-        message: 'Things you use daily start as LOW.',
+        message: 'Daily things start as LOW.',
       },
     },
     summary: {
@@ -273,7 +271,7 @@ export const strings = {
     decrease: 'Decrease quantity',
     notePlaceholder: 'Add a note',
     nameWithQuantity: ({ name, quantity }: { name: string; quantity: number }) =>
-      quantity > 1 ? `${name} ×${quantity}` : name,
+      quantity > 1 ? `${name}\u00a0×${quantity}` : name,
   },
   discard: {
     title: 'Discard changes?',

@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import type { TabRoutes } from './routes';
 import { useListState } from '../components/ItemList/ListStateProvider';
 import { useItemEditor } from '../components/ItemList/useItemEditor';
 import { Dock, DockPill } from '../components/Layout/Dock';
@@ -9,7 +10,6 @@ import { useAddRoom } from '../components/Rooms/useAddRoom';
 import { IconButton, type IconName } from '../components/ui';
 import { strings } from '../locales/en';
 import { usePlan } from '../store/hooks';
-import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Dashboard: 'home-outline',

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
 import { ListStateProvider } from '../components/ItemList/ListStateProvider';
 import { AllItemsScreen } from '../screens/AllItems/AllItemsScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { TimelineScreen } from '../screens/Timeline/TimelineScreen';
-import type { TabRoutes } from './routes';
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

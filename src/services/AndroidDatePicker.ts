@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 
+import type { DatePickerProps } from './types';
 import { useOverlay } from '../components/ui';
 import { parseLocalDate, toLocalDate } from '../domain/dates';
 import { strings } from '../locales/en';
 import { useActions } from '../store/hooks';
-import type { DatePickerProps } from './types';
 
 /** Opens the system dialog once. The library's component reopens it when a callback changes. */
 export function AndroidDatePicker({ initialDate, minimumDate, onPick }: DatePickerProps): null {

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Services } from './types';
+import { useRequiredContext } from '../hooks/useRequiredContext';
 
 export const ServicesContext = createContext<Services | null>(null);
 

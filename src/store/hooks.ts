@@ -1,8 +1,10 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Actions, AppStore } from './appStore';
+import { requirePlan, type AppState } from './state';
 import { calculateDaysLeft } from '../domain/dates';
 import {
   calculateProgress,
@@ -12,8 +14,6 @@ import {
 } from '../domain/progress';
 import type { LocalDate, Plan } from '../domain/types';
 import { useRequiredContext } from '../hooks/useRequiredContext';
-import type { Actions, AppStore } from './appStore';
-import { requirePlan, type AppState } from './state';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
 

@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 
 import type { SqlConnection } from '../db/connection';
 import type { OpenDatabase } from '../db/openDatabase';

@@ -1,11 +1,11 @@
+import { requirePlan, type Notice, type StateStore } from './state';
+import type { DataChange, Mutation, WriteOptions, WriteQueue } from './writeQueue';
 import { classifyDatabaseError } from '../db/openDatabase';
 import { revertChange, type PlanChange } from '../domain/edits/undo';
 import { findCompletion } from '../domain/progress';
 import type { Plan, Settings } from '../domain/types';
 import { getErrorMessage } from '../domain/UserFacingError';
 import { strings } from '../locales/en';
-import { requirePlan, type Notice, type StateStore } from './state';
-import type { DataChange, Mutation, WriteOptions, WriteQueue } from './writeQueue';
 
 export type UndoOffer = Pick<Notice, 'message' | 'timeoutMs'>;
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 
-import { artworkColors, useColors } from '../../theme';
 import { Carton, TickSeal } from './shapes';
+import { artworkColors, useColors } from '../../theme';
 
 export type SpotName = 'empty' | 'search' | 'complete' | 'warning';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
-import { artworkColors, DISPLAY_FONT_FAMILY, useColors, type ColorName } from '../../theme';
 import { getTapePath } from './tapePath';
+import { artworkColors, DISPLAY_FONT_FAMILY, useColors, type ColorName } from '../../theme';
 
 type Position = { x: number; y: number };
 type CartonProps = Position & { width: number; height: number; fill?: string; label?: string };

@@ -28,6 +28,8 @@ export function ImportPreviewSheet({ list, plan, roomName, onImported }: Props):
   const groups = buildPreview(list.groups, plan, defaultRoomName);
   const selectedRooms = getSelectedRooms(groups, choices);
   const itemCount = selectedRooms.flatMap(({ items }) => items).length;
+  const subject = strings.counts.itemsOrRooms(itemCount, selectedRooms.length);
+  const hasSelection = selectedRooms.length > 0;
   const roomNames = new Set([
     ...plan.rooms.map((room) => room.name),
     ...groups.filter((group) => !group.usesDefaultRoom).map((group) => group.roomName),
@@ -47,8 +49,8 @@ export function ImportPreviewSheet({ list, plan, roomName, onImported }: Props):
       hasListBody
       footer={
         <Button
-          label={strings.common.add(strings.counts.itemsOrRooms(itemCount, selectedRooms.length))}
-          disabled={selectedRooms.length === 0}
+          label={hasSelection ? strings.common.add(subject) : strings.common.nothingToAdd}
+          disabled={!hasSelection}
           onPress={addSelectedItems}
         />
       }

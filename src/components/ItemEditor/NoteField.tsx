@@ -35,11 +35,6 @@ export function NoteField({ control }: { control: Control<ItemFormValues> }): Re
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 72, maxHeight: 160, paddingRight: spacing.xxs },
-  counter: {
-    alignSelf: 'flex-end',
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.xs,
-    fontWeight: '400',
-  },
+  input: { maxHeight: 140, marginBottom: spacing.xl, paddingBottom: 0, fontSize: 16 },
+  counter: { position: 'absolute', right: spacing.sm, bottom: 6, fontWeight: '400' },
 });

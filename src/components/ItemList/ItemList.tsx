@@ -20,6 +20,7 @@ type Props = {
   itemCount: number;
   header?: ReactNode;
   emptyMessage: ReactElement;
+  onScroll?: (offset: number) => void;
 };
 
 function NoMatchesMessage(): ReactNode {
@@ -39,6 +40,7 @@ export function ItemList({
   itemCount,
   header,
   emptyMessage,
+  onScroll,
 }: Props): ReactNode {
   const { setItemPacked } = useActions();
   const { toggleSelected } = useListActions();
@@ -49,6 +51,7 @@ export function ItemList({
   return (
     <CardList
       ref={ref}
+      onScroll={onScroll}
       rows={visibleItems}
       getKey={(item) => item.id}
       renderRow={(item) => (

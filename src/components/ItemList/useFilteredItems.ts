@@ -1,7 +1,7 @@
+import { useListState } from './ListStateProvider';
 import { filterItems } from '../../domain/filters';
 import type { Item } from '../../domain/types';
 import { usePlan } from '../../store/hooks';
-import { useListState } from './ListStateProvider';
 
 export function useFilteredItems(items: Item[]): Item[] {
   const boxes = usePlan((plan) => plan.boxes);

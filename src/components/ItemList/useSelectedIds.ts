@@ -1,5 +1,5 @@
-import type { Item } from '../../domain/types';
 import { useListState } from './ListStateProvider';
+import type { Item } from '../../domain/types';
 
 /** Returns the selection without the items that a filter hides, which no action may change. */
 export function useSelectedIds(visibleItems: Item[]): string[] {

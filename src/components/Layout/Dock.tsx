@@ -41,7 +41,7 @@ const useStyles = createStyleHook((colors) => ({
     right: 0,
     bottom: 0,
     pointerEvents: 'box-none',
-    backgroundImage: `linear-gradient(${colors.background}00, ${colors.background} 70%)`,
+    backgroundImage: `linear-gradient(${colors.background}00, ${colors.background} 40%)`,
   },
   column: {
     ...contentColumn,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { joinLabels } from './joinLabels';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { spacing } from '../../theme';
 
 type ValueRowProps = {
   label: string;

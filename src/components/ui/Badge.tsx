@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, spacing, useColors, type ColorName } from '../../theme';
 import { Typography } from './Typography';
+import { radii, spacing, useColors, type ColorName } from '../../theme';
 
 export type BadgeTone = 'highlight' | 'accent' | 'muted';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes, spacing, useColors, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { radii, sizes, spacing, useColors, type ColorName } from '../../theme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger';
 

@@ -2,9 +2,9 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { createStyleHook, radii, spacing } from '../../theme';
 import { Separator } from './Card';
 import { useScrollPadding } from './Screen';
+import { createStyleHook, radii, spacing } from '../../theme';
 
 /** FlashList otherwise scrolls to keep a row in view when a filter inserts rows above it. */
 export const NO_SCROLL_ANCHORING = { disabled: true };
@@ -16,6 +16,7 @@ type Props<Row> = {
   renderRow: (row: Row) => ReactNode;
   header?: ReactElement;
   emptyMessage?: ReactElement;
+  onScroll?: (offset: number) => void;
 };
 
 /** A virtualised full-screen list whose rows look like one card. */
@@ -26,6 +27,7 @@ export function CardList<Row>({
   renderRow,
   header,
   emptyMessage,
+  onScroll,
 }: Props<Row>): ReactNode {
   const styles = useStyles();
   const scrollPadding = useScrollPadding();
@@ -50,6 +52,7 @@ export function CardList<Row>({
       ListEmptyComponent={emptyMessage}
       contentContainerStyle={scrollPadding}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      onScroll={(event) => onScroll?.(event.nativeEvent.contentOffset.y)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     />

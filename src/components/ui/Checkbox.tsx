@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, useColors, type ColorName } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { radii, sizes, useColors, type ColorName } from '../../theme';
 
 type IndicatorProps = {
   isChecked: boolean;

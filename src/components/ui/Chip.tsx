@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyleHook, radii, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { createStyleHook, radii, spacing } from '../../theme';
 
 type Props = {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Typography } from './Typography';
 import { spacing } from '../../theme';
 import { SpotIllustration, type SpotName } from '../Illustrations/SpotIllustration';
-import { Typography } from './Typography';
 
 type Props = { illustration: SpotName; title?: string; message: string; children?: ReactNode };
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme';
 
 export function ErrorMessage({ message }: { message: string }): ReactNode {
   useAnnouncement(message);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { strings } from '../../locales/en';
 import { Button } from './Button';
 import { TextButton } from './TextButton';
+import { strings } from '../../locales/en';
 
 type Props = { onSave: () => void; deleteLabel: string; onDelete?: () => void };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { createStyleHook, radii, sizes } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import { createStyleHook, radii, sizes } from '../../theme';
 
 type Props = Omit<TouchableProps, 'style'> & {
   label: string;

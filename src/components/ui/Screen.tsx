@@ -6,13 +6,13 @@ import {
   type ScrollViewProps,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook, sizes, spacing } from '../../theme';
 
-/** The dock, a snackbar above it, and their margins. */
-const DOCK_CLEARANCE = 2 * sizes.dock + spacing.xxxl;
+const DOCK_CLEARANCE = sizes.dock + spacing.xl;
+const SNACKBAR_CLEARANCE = 72;
 
 type Props = {
   /** Shrinks the screen to the area above the keyboard. */
@@ -40,9 +40,10 @@ export function Screen({ avoidsKeyboard = false, children }: Props): ReactNode {
 export function useScrollPadding(gutter: number = sizes.gutter): ViewStyle {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return {
     paddingHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) + gutter,
-    paddingBottom: insets.bottom + DOCK_CLEARANCE,
+    paddingBottom: insets.bottom + DOCK_CLEARANCE + (isKeyboardVisible ? 0 : SNACKBAR_CLEARANCE),
   };
 }
 

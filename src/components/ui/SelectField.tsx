@@ -2,11 +2,11 @@ import { Picker } from '@react-native-picker/picker';
 import type { ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../theme';
 import { ValueRow } from './ActionRow';
-import { joinLabels } from './joinLabels';
 import { useRevealField } from './FormScrollView';
+import { joinLabels } from './joinLabels';
 import { Touchable } from './Touchable';
+import { useColors } from '../../theme';
 
 export type SelectOption<Value> = { value: Value; label: string };
 

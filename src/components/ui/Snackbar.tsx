@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { createStyleHook, FADE_DURATION_MS, radii, spacing } from '../../theme';
 import { TextButton } from './TextButton';
 import { Typography } from './Typography';
+import { createStyleHook, FADE_DURATION_MS, radii, spacing } from '../../theme';
 
 type Props = { message: string; detail?: string; actionLabel: string; onAction: () => void };
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
-import { spacing, useColors } from '../../theme';
 import { Typography } from './Typography';
+import { spacing, useColors } from '../../theme';
 
 type Props = { label: string; hint: string; value: boolean; onChange: (value: boolean) => void };
 

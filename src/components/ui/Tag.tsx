@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, type ColorName, type TextVariant } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Typography } from './Typography';
+import { spacing, type ColorName, type TextVariant } from '../../theme';
 
 type Props = { icon: IconName; label: string; color?: ColorName; variant?: TextVariant };
 

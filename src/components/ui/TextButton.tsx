@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, type ColorName, type TextVariant } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { sizes, type ColorName, type TextVariant } from '../../theme';
 
 type Props = TouchableProps & {
   label: string;

@@ -1,6 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
+import { ErrorMessage } from './ErrorMessage';
+import { useRevealField } from './FormScrollView';
+import { ThemedInput, type ThemedInputProps } from './ThemedInput';
+import { Typography } from './Typography';
 import {
   createStyleHook,
   DISPLAY_FONT_FAMILY,
@@ -9,10 +13,6 @@ import {
   sizes,
   spacing,
 } from '../../theme';
-import { ErrorMessage } from './ErrorMessage';
-import { useRevealField } from './FormScrollView';
-import { ThemedInput, type ThemedInputProps } from './ThemedInput';
-import { Typography } from './Typography';
 
 export type TextFieldProps = Omit<ThemedInputProps, 'onFocus' | 'onBlur'> & {
   /** `muted` is for a surface, `surface` for the background, and `title` for a form's main field. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { contentColumn, sizes, spacing } from '../../theme';
 import { Typography } from './Typography';
+import { contentColumn, sizes, spacing } from '../../theme';
 
 type Props = { title?: string; leading?: ReactNode; children?: ReactNode };
 

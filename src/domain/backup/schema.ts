@@ -150,5 +150,6 @@ export const backupSchema = v.object({
     v.check(hasUniqueRoomNames),
     v.check(hasConsistentItems),
     v.check(hasConsistentMilestones),
+    v.check(hasConsistentBoxes),
   ),
 });

@@ -1,5 +1,5 @@
-import { strings } from '../../locales/en';
 import type { LineContent } from './types';
+import { strings } from '../../locales/en';
 
 // These patterns match the output of `exportText.ts`. Item and room lines are recognised by their
 // suffix, so a name that contains markup or a quantity is read back unchanged.

@@ -2,6 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 
+import { SearchTitleBar } from './SearchTitleBar';
 import { ImportSheet } from '../../components/Import/ImportSheet';
 import { ItemList } from '../../components/ItemList/ItemList';
 import { useListActions, useListState } from '../../components/ItemList/ListStateProvider';
@@ -23,7 +24,6 @@ import { sortByRoom } from '../../domain/ordering';
 import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { usePlan } from '../../store/hooks';
-import { SearchTitleBar } from './SearchTitleBar';
 
 function NoItemsMessage(): ReactNode {
   const openOverlay = useOpenOverlay();

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { BoxRow } from './BoxRow';
 import { getRoomOptions } from '../../components/Items/itemOptions';
 import { BackButton } from '../../components/Layout/BackButton';
 import { Dock } from '../../components/Layout/Dock';
@@ -26,8 +27,7 @@ import { exportMissingBoxes } from '../../domain/exportText';
 import { calculatePercent } from '../../domain/progress';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
-import { spacing } from '../../theme';
-import { BoxRow } from './BoxRow';
+import { contentColumn, sizes, spacing } from '../../theme';
 
 const labels = strings.boxes;
 
@@ -76,7 +76,6 @@ export function BoxesScreen(): ReactNode {
 
   const header = (
     <>
-      <ArrivalHeading />
       <ChipGroup role="radiogroup">
         <Chip
           role="radio"
@@ -100,6 +99,11 @@ export function BoxesScreen(): ReactNode {
   return (
     <Screen>
       <TitleBar leading={<BackButton />} />
+      {hasBoxes && (
+        <View style={styles.heading}>
+          <ArrivalHeading />
+        </View>
+      )}
       <CardList
         rows={visibleSummaries}
         getKey={({ box }) => box.id}
@@ -137,6 +141,7 @@ export function BoxesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  heading: { ...contentColumn, paddingHorizontal: sizes.gutter },
   hint: { paddingHorizontal: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   contents: {
     marginTop: -spacing.xxs,

@@ -2,6 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BoxesLink } from './BoxesLink';
+import { ProgressCard } from './ProgressCard';
+import { ReorderRoomsSheet } from './ReorderRoomsSheet';
+import { ROOM_CARD_MARGIN, RoomCard } from './RoomCard';
+import { TimelinePreview } from './TimelinePreview';
 import { CountdownChip } from '../../components/Progress/CountdownChip';
 import { NoRoomsMessage } from '../../components/Rooms/NoRoomsMessage';
 import {
@@ -17,11 +22,6 @@ import { useTextWidth } from '../../hooks/useTextWidth';
 import { strings } from '../../locales/en';
 import { useDaysLeft, usePlan } from '../../store/hooks';
 import { sizes } from '../../theme';
-import { BoxesLink } from './BoxesLink';
-import { ProgressCard } from './ProgressCard';
-import { ReorderRoomsSheet } from './ReorderRoomsSheet';
-import { ROOM_CARD_MARGIN, RoomCard } from './RoomCard';
-import { TimelinePreview } from './TimelinePreview';
 
 function getColumnCount(textWidth: number): number {
   if (textWidth < 270) return 1;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { ReorderRow, type Drag } from './ReorderRow';
 import { Sheet } from '../../components/ui';
 import type { Room } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
 import { MAX_BODY_FONT_SCALE } from '../../theme';
-import { ReorderRow, type Drag } from './ReorderRow';
 
 const BASE_ROW_HEIGHT = 60;
 

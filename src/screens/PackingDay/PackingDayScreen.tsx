@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRetainedIds } from './useRetainedIds';
 import { ItemEditorSheet } from '../../components/ItemEditor/ItemEditorSheet';
 import { ItemRow } from '../../components/Items/ItemRow';
 import { BackButton } from '../../components/Layout/BackButton';
@@ -24,7 +25,6 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { strings } from '../../locales/en';
 import { useActions, useDaysLeft, usePlan, useProgress } from '../../store/hooks';
 import { contentColumn, sizes, spacing } from '../../theme';
-import { useRetainedIds } from './useRetainedIds';
 
 const labels = strings.packingDay;
 

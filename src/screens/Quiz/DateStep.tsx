@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { StepProps } from './quizDraft';
 import { useRestoreBackup } from '../../components/Backup/useRestoreBackup';
+import { MovingDayIllustration } from '../../components/Illustrations/scenes';
 import { TapeStrip } from '../../components/Illustrations/TapeStrip';
 import { CountdownChip } from '../../components/Progress/CountdownChip';
 import {
@@ -21,7 +23,6 @@ import { strings } from '../../locales/en';
 import { useServices } from '../../services/ServicesContext';
 import { useToday } from '../../store/hooks';
 import { spacing, useColors } from '../../theme';
-import type { StepProps } from './quizDraft';
 
 const SHORTCUT_WEEK_COUNTS = [2, 4, 8];
 
@@ -83,6 +84,9 @@ export function DateStep({
           );
         })}
       </ChipGroup>
+      <View aria-hidden style={styles.illustration}>
+        <MovingDayIllustration />
+      </View>
       <TextButton
         variant="label"
         icon="backup-restore"
@@ -97,5 +101,6 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.xs, paddingTop: 48, paddingBottom: spacing.xl },
   date: { textAlign: 'center' },
   detail: { minHeight: 36, justifyContent: 'center' },
+  illustration: { height: 190, marginVertical: spacing.xs },
   shortcuts: { justifyContent: 'center' },
 });

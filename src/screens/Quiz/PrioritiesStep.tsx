@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { StepProps } from './quizDraft';
 import { CATEGORY_ICONS } from '../../components/icons';
 import {
   Card,
@@ -13,7 +14,6 @@ import {
 import type { FocusAreas } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { createStyleHook, radii, spacing } from '../../theme';
-import type { StepProps } from './quizDraft';
 
 const FOCUS_OPTIONS: { key: keyof FocusAreas; icon: IconName }[] = [
   { key: 'focusFragileFirst', icon: CATEGORY_ICONS.FRAGILE },

@@ -2,6 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { DateStep } from './DateStep';
+import { PrioritiesStep } from './PrioritiesStep';
+import { EMPTY_DRAFT, getRoomNames, type QuizDraft } from './quizDraft';
+import { RoomsStep } from './RoomsStep';
+import { StepHeading, StepIndicator } from './StepHeader';
+import { SummaryStep } from './SummaryStep';
+import { useQuizSteps } from './useQuizSteps';
 import { Dock } from '../../components/Layout/Dock';
 import { Button, FormScrollView, Screen } from '../../components/ui';
 import { sanitizeName } from '../../domain/text';
@@ -12,13 +19,6 @@ import { strings } from '../../locales/en';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useActions, useToday } from '../../store/hooks';
 import { contentColumn, sizes, spacing } from '../../theme';
-import { DateStep } from './DateStep';
-import { PrioritiesStep } from './PrioritiesStep';
-import { EMPTY_DRAFT, getRoomNames, type QuizDraft } from './quizDraft';
-import { RoomsStep } from './RoomsStep';
-import { StepHeading, StepIndicator } from './StepHeader';
-import { SummaryStep } from './SummaryStep';
-import { useQuizSteps } from './useQuizSteps';
 
 export function QuizScreen({
   route,

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
+import type { StepProps } from './quizDraft';
 import { getRoomIcon } from '../../components/icons';
 import { Chip, ChipGroup, ControlledTextField, IconButton } from '../../components/ui';
 import { toggleMember } from '../../domain/collections';
 import { validateRoomName } from '../../domain/validation';
 import { strings } from '../../locales/en';
-import type { StepProps } from './quizDraft';
 
 type Props = StepProps & { control: Control<{ name: string }>; onAddRoom: () => void };
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { STEP_NAMES, type StepName } from './useQuizSteps';
 import { TextButton, Typography } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../locales/en';
 import { contentColumn, createStyleHook, radii, sizes, spacing } from '../../theme';
-import { STEP_NAMES, type StepName } from './useQuizSteps';
 
 export function StepIndicator({
   stepName,

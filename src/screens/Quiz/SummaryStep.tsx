@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRoomNames, type StepProps } from './quizDraft';
 import { BOX_ICON } from '../../components/icons';
 import { SpotIllustration } from '../../components/Illustrations/SpotIllustration';
 import { ErrorMessage, RowCard, SwitchField, ValueRow } from '../../components/ui';
@@ -10,7 +11,6 @@ import type { LocalDate } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useToday } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { getRoomNames, type StepProps } from './quizDraft';
 
 export function SummaryStep({
   draft,

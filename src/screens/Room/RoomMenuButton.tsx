@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SuggestionsSheet } from './SuggestionsSheet';
 import { ImportSheet } from '../../components/Import/ImportSheet';
 import { useListActions } from '../../components/ItemList/ListStateProvider';
 import { RoomNameDialog } from '../../components/Rooms/RoomNameDialog';
@@ -15,7 +16,6 @@ import type { Item, Room } from '../../domain/types';
 import { useGoBack } from '../../hooks/useGoBack';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
-import { SuggestionsSheet } from './SuggestionsSheet';
 
 export function RoomMenuButton({ room, roomItems }: { room: Room; roomItems: Item[] }): ReactNode {
   const { renameRoom, deleteRoom, shareText } = useActions();

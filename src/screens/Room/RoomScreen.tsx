@@ -1,6 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
+import { OpenBoxBar } from './OpenBoxBar';
+import { QuickAddDock } from './QuickAddDock';
+import { CompactRoomHeading, ROOM_HEADING_HEIGHT, RoomHeading } from './RoomHeading';
+import { RoomMenuButton } from './RoomMenuButton';
+import { StartBoxButton } from './StartBoxButton';
+import { SuggestionsSheet } from './SuggestionsSheet';
 import { ItemList } from '../../components/ItemList/ItemList';
 import { ListStateProvider, useListState } from '../../components/ItemList/ListStateProvider';
 import { SelectionDock } from '../../components/ItemList/SelectionDock';
@@ -14,12 +20,6 @@ import type { Item, Room } from '../../domain/types';
 import { strings } from '../../locales/en';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../store/hooks';
-import { OpenBoxBar } from './OpenBoxBar';
-import { QuickAddDock } from './QuickAddDock';
-import { RoomHeading } from './RoomHeading';
-import { RoomMenuButton } from './RoomMenuButton';
-import { StartBoxButton } from './StartBoxButton';
-import { SuggestionsSheet } from './SuggestionsSheet';
 
 function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
   const openOverlay = useOpenOverlay();
@@ -41,13 +41,21 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
   const visibleItems = useFilteredItems(roomItems);
   const openBox = usePlan((plan) => findOpenBox(plan.boxes, room.id));
   const isSelecting = useListState((state) => state.selectedIds !== null);
+  const [isHeadingHidden, setIsHeadingHidden] = useState(false);
 
   return (
     <Screen avoidsKeyboard>
       {isSelecting ? (
         <SelectionTitleBar visibleItems={visibleItems} />
       ) : (
-        <TitleBar leading={<BackButton />}>
+        <TitleBar
+          leading={
+            <>
+              <BackButton />
+              {isHeadingHidden && <CompactRoomHeading room={room} />}
+            </>
+          }
+        >
           {!openBox && <StartBoxButton room={room} />}
           <RoomMenuButton room={room} roomItems={roomItems} />
         </TitleBar>
@@ -58,6 +66,7 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
         roomId={room.id}
         visibleItems={visibleItems}
         itemCount={roomItems.length}
+        onScroll={(offset) => setIsHeadingHidden(offset > ROOM_HEADING_HEIGHT)}
         header={<RoomHeading room={room} />}
         emptyMessage={<EmptyRoomMessage room={room} />}
       />

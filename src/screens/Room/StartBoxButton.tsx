@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NewBoxSheet } from './NewBoxSheet';
 import { BOX_ICON } from '../../components/icons';
 import { TextButton, useOpenOverlay } from '../../components/ui';
 import type { Room } from '../../domain/types';
@@ -8,7 +9,6 @@ import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { NewBoxSheet } from './NewBoxSheet';
 
 export function StartBoxButton({ room }: { room: Room }): ReactNode {
   const { startBox } = useActions();

@@ -13,8 +13,8 @@ import {
   useOverlay,
 } from '../../components/ui';
 import { FORGOTTEN_ITEMS_TEMPLATE } from '../../constants/templates';
-import { getTemplateItemDetails } from '../../domain/seeding';
 import { findPresetTemplate } from '../../domain/rows';
+import { getTemplateItemDetails } from '../../domain/seeding';
 import { findSimilarTemplate, SUGGESTION_TEMPLATES } from '../../domain/suggestions';
 import { getNameKey } from '../../domain/text';
 import type { Item, Room } from '../../domain/types';
@@ -71,7 +71,11 @@ export function SuggestionsSheet({
       footer={
         <>
           <Button
-            label={strings.common.add(strings.counts.items(drafts.length))}
+            label={
+              hasSelection
+                ? strings.common.add(strings.counts.items(drafts.length))
+                : strings.common.nothingToAdd
+            }
             disabled={!hasSelection}
             onPress={addSelectedItems}
           />

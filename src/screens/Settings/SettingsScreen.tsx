@@ -2,6 +2,8 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MovingDateRow } from './MovingDateRow';
+import { SetupCard } from './SetupCard';
 import { useRestoreBackup } from '../../components/Backup/useRestoreBackup';
 import { ImportSheet } from '../../components/Import/ImportSheet';
 import {
@@ -23,8 +25,6 @@ import { THEME_SETTINGS } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useActions, useAppState } from '../../store/hooks';
 import { spacing } from '../../theme';
-import { MovingDateRow } from './MovingDateRow';
-import { SetupCard } from './SetupCard';
 
 const labels = strings.settings;
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { MilestoneRow } from './MilestoneRow';
 import { CountdownChip } from '../../components/Progress/CountdownChip';
 import { Screen, ScreenScrollView, TitleBar } from '../../components/ui';
 import { findNextMilestone } from '../../domain/milestones';
 import { strings } from '../../locales/en';
 import { useDaysLeft, usePlan } from '../../store/hooks';
-import { MilestoneRow } from './MilestoneRow';
 
 export function TimelineScreen(): ReactNode {
   const daysLeft = useDaysLeft();

@@ -1,6 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Swiper } from './Swiper';
+import {
+  CountdownIllustration,
+  MovingDayIllustration,
+  PrivacyIllustration,
+  RoomsIllustration,
+} from '../../components/Illustrations/scenes';
 import { Dock } from '../../components/Layout/Dock';
 import { Button, Screen, TextButton, TitleBar, Typography } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,13 +16,6 @@ import { strings } from '../../locales/en';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useActions } from '../../store/hooks';
 import { contentColumn, createStyleHook, radii, spacing } from '../../theme';
-import { Swiper } from './Swiper';
-import {
-  CountdownIllustration,
-  MovingDayIllustration,
-  PrivacyIllustration,
-  RoomsIllustration,
-} from './WelcomeIllustrations';
 
 const PAGES = [
   { ...strings.welcome.rooms, Illustration: RoomsIllustration },

@@ -1,8 +1,8 @@
+import type { ActionContext } from './ActionContext';
 import { findById } from '../../domain/collections';
 import * as edits from '../../domain/edits/boxes';
 import type { Box } from '../../domain/types';
 import { strings } from '../../locales/en';
-import type { ActionContext } from './ActionContext';
 
 export type BoxActions = {
   /** Resolves to the new box, or to undefined when it was not saved. */

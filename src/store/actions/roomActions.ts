@@ -1,9 +1,9 @@
+import type { ActionContext } from './ActionContext';
 import * as edits from '../../domain/edits/rooms';
 import type { ImportedRoom } from '../../domain/import/preview';
 import { createItem, createRoom } from '../../domain/rows';
 import type { Room } from '../../domain/types';
 import { strings } from '../../locales/en';
-import type { ActionContext } from './ActionContext';
 
 export type RoomActions = {
   /** Resolves to the id of the new room, or to null when it was not saved. */

@@ -1,9 +1,9 @@
+import type { ActionContext } from './ActionContext';
 import { createBackupFile } from '../../domain/backup/backup';
 import type { TextFile } from '../../domain/textFile';
 import type { LocalDate, Plan } from '../../domain/types';
 import { strings } from '../../locales/en';
 import type { ShareOptions } from '../../services/types';
-import type { ActionContext } from './ActionContext';
 
 const PLAIN_TEXT: ShareOptions = { mimeType: 'text/plain', UTI: 'public.plain-text' };
 const JSON_TEXT: ShareOptions = { mimeType: 'application/json', UTI: 'public.json' };

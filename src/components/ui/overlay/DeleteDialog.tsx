@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { strings } from '../../../locales/en';
 import { ConfirmDialog } from './Dialog';
+import { strings } from '../../../locales/en';
 
 type Props = {
   subject: string;

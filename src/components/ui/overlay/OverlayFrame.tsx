@@ -4,10 +4,10 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useOverlay } from './OverlayProvider';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useBackHandler } from '../../../hooks/useBackHandler';
 import { createStyleHook, spacing } from '../../../theme';
-import { useOverlay } from './OverlayProvider';
 
 type Props = {
   title: string;

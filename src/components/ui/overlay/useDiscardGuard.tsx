@@ -1,6 +1,6 @@
-import { strings } from '../../../locales/en';
 import { ConfirmDialog } from './Dialog';
 import { useOpenOverlay, useOverlay } from './OverlayProvider';
+import { strings } from '../../../locales/en';
 
 /** Returns a function that closes the enclosing overlay, and asks first when `isDirty`. */
 export function useDiscardGuard(isDirty: boolean): () => void {

@@ -7,8 +7,8 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { FADE_CONFIG, SPRING_CONFIG } from '../../../theme';
 import { useOverlay } from './OverlayProvider';
+import { FADE_CONFIG, SPRING_CONFIG } from '../../../theme';
 
 /** Animates from 0 to 1 as the enclosing overlay opens, and back as it closes. */
 export function useOverlayProgress(): SharedValue<number> {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Circle, Path, Rect, Svg } from 'react-native-svg';
 
-import { Carton, Plant, TickSeal } from '../../components/Illustrations/shapes';
-import { getTapePath } from '../../components/Illustrations/tapePath';
+import { Carton, Plant, TickSeal } from './shapes';
+import { getTapePath } from './tapePath';
 import { strings } from '../../locales/en';
 import { artworkColors, useColors } from '../../theme';
 
