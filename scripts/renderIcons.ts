@@ -37,8 +37,13 @@ async function main(): Promise<void> {
   const browser = await launchBrowser();
   const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
   for (const [fileName, artwork] of Object.entries(ARTWORK_BY_FILE_NAME)) {
-    await page.setContent(`<body style="margin: 0"><svg viewBox="0 0 ${ICON_SIZE} ${ICON_SIZE}">${artwork}</svg></body>`);
-    await page.screenshot({ path: path.resolve(__dirname, '../assets', fileName), omitBackground: true });
+    await page.setContent(
+      `<body style="margin: 0"><svg viewBox="0 0 ${ICON_SIZE} ${ICON_SIZE}">${artwork}</svg></body>`,
+    );
+    await page.screenshot({
+      path: path.resolve(__dirname, '../assets', fileName),
+      omitBackground: true,
+    });
   }
   await browser.close();
 }

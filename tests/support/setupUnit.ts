@@ -1,0 +1,5 @@
+import { configureGlobal } from 'fast-check';
+
+import './networkGuard';
+
+configureGlobal({ seed: Number(process.env.TEST_SEED ?? 20270110), numRuns: 200 });
