@@ -8,13 +8,13 @@ import { createItemActions, type ItemActions } from './actions/itemActions';
 import { createMoveActions, type MoveActions } from './actions/moveActions';
 import { createRoomActions, type RoomActions } from './actions/roomActions';
 import { createShareActions, type ShareActions } from './actions/shareActions';
-import { requirePlan, type AppState, type StateStore } from './state';
+import { requirePlan, type AppState, type Notice, type StateStore } from './state';
 import { createWriteQueue } from './writeQueue';
 import { createWriter } from './writer';
 
 type TransientActions = {
   refreshToday: () => void;
-  showNotice: (message: string) => void;
+  showNotice: (message: string, onUndo?: Notice['onUndo']) => void;
   clearNotice: () => void;
   clearCompletion: () => void;
 };
@@ -56,7 +56,7 @@ export function createAppStore(database: OpenDatabase, services: StoreServices):
     ...createRoomActions(context),
     ...createShareActions(context),
     refreshToday: () => store.setState({ today: toLocalDate(new Date()) }),
-    showNotice: (message) => store.setState({ notice: { message } }),
+    showNotice: (message, onUndo) => store.setState({ notice: { message, onUndo } }),
     clearNotice: () => store.setState({ notice: null }),
     clearCompletion: () => store.setState({ completion: null }),
   };

@@ -116,17 +116,24 @@ export async function performPan(testId, translation) {
   await advanceTime();
 }
 
-export function getListedItemNames() {
-  return screen
-    .queryAllByRole('button', { name: /^Edit / })
-    .map((row) => row.props.accessibilityLabel.replace('Edit ', ''));
+export function getAncestors(element) {
+  return element.parent ? [element.parent, ...getAncestors(element.parent)] : [];
 }
 
-export function getListedRoomNames() {
+/** Returns labels in visual order. FlashList recycles cells, so their tree order is arbitrary. */
+function getListedLabels(name) {
+  const getCellIndex = (element) =>
+    getAncestors(element).find(({ props }) => 'index' in props).props.index;
   return screen
-    .queryAllByRole('button', { name: /, \d+ of \d+ packed$/ })
-    .map((card) => card.props.accessibilityLabel.split(',')[0]);
+    .queryAllByRole('button', { name })
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
+    .map(({ props }) => props.accessibilityLabel);
 }
+
+export const getListedItemNames = () =>
+  getListedLabels(/^Edit /).map((label) => label.replace('Edit ', ''));
+export const getListedRoomNames = () =>
+  getListedLabels(/, \d+ of \d+ packed$/).map((label) => label.split(',')[0]);
 
 export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull();

@@ -2,7 +2,7 @@ import { findById } from '../../domain/collections';
 import { filterItems } from '../../domain/filters';
 import { strings } from '../../locales/en';
 import { useAppStore } from '../../store/hooks';
-import { requirePlan } from '../../store/state';
+import { requirePlan, type Notice } from '../../store/state';
 import { ItemEditorSheet } from '../ItemEditor/ItemEditorSheet';
 import type { InitialItem } from '../ItemEditor/itemForm';
 import { useOpenOverlay } from '../ui';
@@ -20,21 +20,24 @@ export function useItemEditor(listRoomId?: string): ItemEditorControls {
   const { store, actions } = useAppStore();
   const listStore = useListStore();
 
-  function reportIfHidden(itemId: string): void {
+  function reportIfHidden(itemId: string, onUndo?: Notice['onUndo']): void {
     const { items, rooms, boxes } = requirePlan(store.getState());
     const item = findById(items, itemId);
     const room = findById(rooms, item?.roomId);
     if (!item || !room) return;
     if (listRoomId !== undefined && room.id !== listRoomId) {
-      actions.showNotice(strings.notices.savedInRoom(item.name, room.name));
+      actions.showNotice(strings.notices.savedInRoom(item.name, room.name), onUndo);
     } else if (filterItems([item], boxes, listStore.getState().filters).length === 0) {
-      actions.showNotice(strings.notices.hiddenByFilters(item.name));
+      actions.showNotice(strings.notices.hiddenByFilters(item.name), onUndo);
     }
   }
 
   function openEditor(item: InitialItem, onSaved?: () => void): void {
+    const previousNotice = store.getState().notice;
     const handleSaved = (itemId: string): void => {
-      reportIfHidden(itemId);
+      // If the save offered Undo, the report must keep that button.
+      const { notice } = store.getState();
+      reportIfHidden(itemId, notice === previousNotice ? undefined : notice?.onUndo);
       onSaved?.();
     };
     openOverlay(<ItemEditorSheet item={item} onSaved={handleSaved} />);

@@ -49,6 +49,7 @@ export function DashboardScreen(): ReactNode {
         renderItem={({ item: room }) => <RoomCard key={room.id} room={room} />}
         contentContainerStyle={scrollPadding}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
         ListHeaderComponent={
           <View style={styles.section}>
             <ProgressCard />

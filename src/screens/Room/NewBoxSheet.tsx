@@ -3,17 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { TapeStrip } from '../../components/Illustrations/TapeStrip';
 import { Button, joinLabels, Sheet, Typography, useOverlay } from '../../components/ui';
+import { findById } from '../../domain/collections';
 import { strings } from '../../locales/en';
+import { usePlan } from '../../store/hooks';
 import { artworkColors, radii, spacing } from '../../theme';
 
 /** Shows what to write on a box that was just started. */
-export function NewBoxSheet({
-  boxNumber,
-  roomName,
-}: {
-  boxNumber: number;
-  roomName: string;
-}): ReactNode {
+export function NewBoxSheet({ boxId, roomName }: { boxId: string; roomName: string }): ReactNode {
+  const box = usePlan((plan) => findById(plan.boxes, boxId));
   const { closeOverlay } = useOverlay();
   const labels = strings.boxes;
   return (
@@ -27,7 +24,7 @@ export function NewBoxSheet({
         <TapeStrip color={artworkColors.tape} />
         <View style={styles.label}>
           <Typography variant="headline" style={styles.marking}>
-            {joinLabels(labels.name(boxNumber), roomName)}
+            {joinLabels(box && labels.name(box.number), roomName)}
           </Typography>
         </View>
       </View>

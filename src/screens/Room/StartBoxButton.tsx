@@ -14,8 +14,8 @@ export function StartBoxButton({ room }: { room: Room }): ReactNode {
   const { startBox } = useActions();
   const openOverlay = useOpenOverlay();
   const startAndShowBox = useExclusiveHandler(async () => {
-    const box = await startBox(room.id);
-    if (box) openOverlay(<NewBoxSheet boxNumber={box.number} roomName={room.name} />);
+    const boxId = await startBox(room.id);
+    if (boxId !== null) openOverlay(<NewBoxSheet boxId={boxId} roomName={room.name} />);
   });
   return (
     <TextButton

@@ -40,7 +40,7 @@ export function OverlayFrame({
       style={styles.frame}
     >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable onPress={onRequestClose} style={styles.frame} />
+        <Pressable accessible={false} onPress={onRequestClose} style={styles.frame} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
