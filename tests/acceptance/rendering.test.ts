@@ -1,0 +1,34 @@
+import { ItemRow } from '../../src/components/Items/ItemRow';
+import {
+  createNames,
+  createTestPlan,
+  getListedItemNames,
+  launchApp,
+  pressButton,
+  pressCheckbox,
+  pressTab,
+} from '../support';
+
+// `type` is the function inside `memo`, which React calls on each render of a row.
+const renderRow = jest.spyOn(ItemRow, 'type');
+
+describe.each([
+  ['Room detail', () => pressButton(/^Kitchen,/)],
+  ['All items', () => pressTab('All items')],
+  ['Packing Day Mode', () => pressButton('Packing Day Mode')],
+])('%s with 5,000 items', (_screenName, openList) => {
+  beforeEach(async () => {
+    await launchApp(createTestPlan({ Kitchen: createNames('Item', 5000) }));
+    await openList();
+  });
+
+  test('a tick renders its own row once and no other row', async () => {
+    renderRow.mockClear();
+    await pressCheckbox('Item 2');
+    expect(renderRow.mock.calls.map(([props]) => props.item.name)).toEqual(['Item 2']);
+  });
+
+  test('fewer than 40 rows are mounted', () => {
+    expect(getListedItemNames().length).toBeLessThan(40);
+  });
+});
