@@ -26,8 +26,25 @@ export class AppPage {
       .last();
   }
 
+  async getCenter(locator: Locator): Promise<{ x: number; y: number }> {
+    const box = await locator.boundingBox();
+    if (!box) throw new Error(`${locator} is not visible`);
+    return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  }
+
   async waitForText(text: string | RegExp): Promise<void> {
     await this.page.getByText(text, { exact: true }).filter({ visible: true }).first().waitFor();
+  }
+
+  /** Waits until the element's centre is on screen with nothing on top of it. */
+  async waitUntilUncovered(locator: Locator): Promise<void> {
+    await this.page.waitForFunction(
+      (element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      },
+      await locator.evaluateHandle((element) => element),
+    );
   }
 
   async waitForTransition(): Promise<void> {
