@@ -11,7 +11,9 @@ export function groupBy<T, K>(values: readonly T[], getKey: (value: T) => K): Ma
 
 /** The key type admits null so that an optional reference can be looked up directly. */
 export function indexById<T extends { id: string }>(rows: readonly T[]): Map<string | null, T> {
-  return new Map(rows.map((row) => [row.id, row]));
+  const rowsById = new Map<string | null, T>();
+  for (const row of rows) rowsById.set(row.id, row);
+  return rowsById;
 }
 
 export function findById<T extends { id: string }>(
@@ -35,4 +37,14 @@ export function toggleMember<T>(values: ReadonlySet<T>, value: T): Set<T> {
   if (result.has(value)) result.delete(value);
   else result.add(value);
   return result;
+}
+
+export function areArraysEqual<T>(
+  left: T[],
+  right: T[],
+  isEqual: (left: T, right: T) => boolean = Object.is,
+): boolean {
+  return (
+    left.length === right.length && left.every((value, index) => isEqual(value, right[index] as T))
+  );
 }

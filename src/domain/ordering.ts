@@ -1,10 +1,10 @@
 import { groupBy } from './collections';
+import { foldText } from './foldText';
 import { PRIORITIES, type Item, type Room } from './types';
 
 type Ordered = { sortOrder: number };
 
-// `localeCompare` constructs a collator on every call in Hermes.
-const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'accent' });
+const PADDED_NUMBER_LENGTH = 10;
 
 /** Appends `newRows`, numbering their `sortOrder` after that of the last existing row. */
 export function appendRows<T>(rows: (T & Ordered)[], newRows: T[]): (T & Ordered)[] {
@@ -33,10 +33,33 @@ export function sortByRoom(items: Item[], rooms: Room[]): Item[] {
   return splitByRoom(items, rooms).flat();
 }
 
+/** Compares precomputed keys, because Hermes makes a native call for each `Intl.Collator` comparison. */
+function sortByName(items: Item[]): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      key: foldText(item.name).replace(/\d+/g, (digits) =>
+        digits.padStart(PADDED_NUMBER_LENGTH, '0'),
+      ),
+    }))
+    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .map(({ item }) => item);
+}
+
 /** Sorts by priority, then room order, then name. */
 export function sortForPackingDay(items: Item[], rooms: Room[]): Item[] {
   const itemsByPriority = groupBy(items, (item) => item.priority);
   return PRIORITIES.flatMap((priority) =>
     splitByRoom(itemsByPriority.get(priority) ?? [], rooms),
-  ).flatMap((group) => group.sort((left, right) => nameCollator.compare(left.name, right.name)));
+  ).flatMap(sortByName);
+}
+
+/** Whether two versions of a row agree in every field that `sortForPackingDay` depends on. */
+export function haveSamePackingOrder(left: Item, right: Item): boolean {
+  return (
+    left.id === right.id &&
+    left.priority === right.priority &&
+    left.roomId === right.roomId &&
+    left.name === right.name
+  );
 }

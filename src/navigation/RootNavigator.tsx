@@ -10,6 +10,7 @@ import { RoomScreen } from '../screens/Room/RoomScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { useAppState } from '../store/hooks';
 import { useActiveScheme, useColors } from '../theme';
+import { renderScreenLayout } from './FocusedStoreProvider';
 import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,6 +28,7 @@ export function RootNavigator(): ReactNode {
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }}
     >
       <Stack.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         {!setupComplete && !onboardingSeen && (

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { renderScreenLayout } from './FocusedStoreProvider';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { ListStateProvider } from '../components/ItemList/ListStateProvider';
@@ -16,6 +17,7 @@ export function TabNavigator(): ReactNode {
     // The tab bar shares the list state of All items: it adds items and yields to a selection.
     <ListStateProvider>
       <Tabs.Navigator
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >

@@ -1,23 +1,18 @@
 import { memoizeOne } from 'memoize-one';
-import { createContext } from 'react';
+import { createContext, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Actions, AppStore } from './appStore';
+import { selectProgress } from './selectors';
 import { requirePlan, type AppState } from './state';
+import { areArraysEqual } from '../domain/collections';
 import { calculateDaysLeft } from '../domain/dates';
-import {
-  calculateProgress,
-  getRoomProgress,
-  type PlanProgress,
-  type Progress,
-} from '../domain/progress';
+import { getRoomProgress, type PlanProgress, type Progress } from '../domain/progress';
 import type { LocalDate, Plan } from '../domain/types';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 
 export const AppStoreContext = createContext<AppStore | null>(null);
-
-const getCachedProgress = memoizeOne(calculateProgress);
 
 export function useAppStore(): AppStore {
   return useRequiredContext(AppStoreContext, 'AppStoreContext');
@@ -36,12 +31,27 @@ export function usePlan<T>(selector: (plan: Plan) => T): T {
   return useAppState((state) => selector(requirePlan(state)));
 }
 
+/** Returns the same array until the ids change, so an edit within a row does not render its list. */
+export function useItemIds(selectIds: (plan: Plan) => string[]): string[] {
+  const [reuseEqualIds] = useState(() =>
+    memoizeOne(
+      (ids: string[]) => ids,
+      ([ids], [previousIds]) => areArraysEqual(ids, previousIds),
+    ),
+  );
+  const selector = useMemo(
+    () => memoizeOne((plan: Plan) => reuseEqualIds(selectIds(plan))),
+    [reuseEqualIds, selectIds],
+  );
+  return usePlan(selector);
+}
+
 export function useProgress(): PlanProgress {
-  return usePlan((plan) => getCachedProgress(plan.items));
+  return usePlan(selectProgress);
 }
 
 export function useRoomProgress(roomId: string): Progress {
-  return usePlan(useShallow((plan) => getRoomProgress(getCachedProgress(plan.items), roomId)));
+  return usePlan(useShallow((plan) => getRoomProgress(selectProgress(plan), roomId)));
 }
 
 export function useToday(): LocalDate {

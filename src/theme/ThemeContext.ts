@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
-import { COLORS_BY_SCHEME, type Colors, type ColorScheme } from './colors';
+import { COLORS_BY_SCHEME, type ColorName, type Colors, type ColorScheme } from './colors';
 
 export const ThemeContext = createContext<ColorScheme>('light');
 
@@ -25,3 +25,17 @@ export function createStyleHook<const Styles extends Record<string, TextStyle>>(
     return stylesByScheme[useActiveScheme()];
   };
 }
+
+function defineColorStyles(
+  colors: Colors,
+  property: 'color' | 'backgroundColor',
+): Record<ColorName, TextStyle> {
+  const entries = Object.entries(colors).map(([name, value]) => [name, { [property]: value }]);
+  return Object.fromEntries(entries) as Record<ColorName, TextStyle>;
+}
+
+// One prebuilt style per colour token, so that a render allocates no style object.
+export const useTextColorStyles = createStyleHook((colors) => defineColorStyles(colors, 'color'));
+export const useFillStyles = createStyleHook((colors) =>
+  defineColorStyles(colors, 'backgroundColor'),
+);

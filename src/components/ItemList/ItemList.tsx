@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 
-import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 import { ItemRow } from '../Items/ItemRow';
@@ -12,10 +11,10 @@ import { useListActions, useListState } from './ListStateProvider';
 import { useItemEditor } from './useItemEditor';
 
 type Props = {
-  ref: Ref<FlashListRef<Item>>;
+  ref: Ref<FlashListRef<string>>;
   /** The room that the list shows, or undefined for all rooms. */
   roomId?: string;
-  visibleItems: Item[];
+  visibleIds: string[];
   /** The number of items before filtering. */
   itemCount: number;
   header?: ReactNode;
@@ -36,7 +35,7 @@ function NoMatchesMessage(): ReactNode {
 export function ItemList({
   ref,
   roomId,
-  visibleItems,
+  visibleIds,
   itemCount,
   header,
   emptyMessage,
@@ -52,13 +51,13 @@ export function ItemList({
     <CardList
       ref={ref}
       onScroll={onScroll}
-      rows={visibleItems}
-      getKey={(item) => item.id}
-      renderRow={(item) => (
+      rows={visibleIds}
+      getKey={(itemId) => itemId}
+      renderRow={(itemId) => (
         <ItemRow
-          item={item}
+          itemId={itemId}
           showsRoom={showsRooms}
-          isSelected={selectedIds?.has(item.id)}
+          isSelected={selectedIds?.has(itemId)}
           onPackedChange={setItemPacked}
           onEdit={openEditor}
           onSelect={toggleSelected}
@@ -68,9 +67,7 @@ export function ItemList({
         <>
           {header}
           {itemCount > 0 && <FilterChips showsRooms={showsRooms} />}
-          {itemCount > 0 && (
-            <FilterSummary matchCount={visibleItems.length} itemCount={itemCount} />
-          )}
+          {itemCount > 0 && <FilterSummary matchCount={visibleIds.length} itemCount={itemCount} />}
         </>
       }
       emptyMessage={itemCount > 0 ? <NoMatchesMessage /> : emptyMessage}

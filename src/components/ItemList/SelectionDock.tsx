@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Item } from '../../domain/types';
 import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
@@ -22,13 +21,13 @@ import { useSelectedIds } from './useSelectedIds';
 const labels = strings.selection;
 
 /** The bulk actions. The selection ends after a saved change and stays after a failed one. */
-export function SelectionDock({ visibleItems }: { visibleItems: Item[] }): ReactNode {
+export function SelectionDock({ visibleIds }: { visibleIds: string[] }): ReactNode {
   const { setItemsPacked, setItemsBox, updateItems, deleteItems } = useActions();
   const { endSelection } = useListActions();
   const openOverlay = useOpenOverlay();
   const rooms = usePlan((plan) => plan.rooms);
   const boxes = usePlan((plan) => plan.boxes);
-  const itemIds = useSelectedIds(visibleItems);
+  const itemIds = useSelectedIds(visibleIds);
   const subject = strings.counts.items(itemIds.length);
   const isEmpty = itemIds.length === 0;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { Item } from '../../domain/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { strings } from '../../locales/en';
@@ -8,10 +7,10 @@ import { IconButton, TextButton, TitleBar, Typography } from '../ui';
 import { useListActions } from './ListStateProvider';
 import { useSelectedIds } from './useSelectedIds';
 
-export function SelectionTitleBar({ visibleItems }: { visibleItems: Item[] }): ReactNode {
+export function SelectionTitleBar({ visibleIds }: { visibleIds: string[] }): ReactNode {
   const { selectItems, endSelection } = useListActions();
-  const selectedCount = useSelectedIds(visibleItems).length;
-  const isAllSelected = selectedCount > 0 && selectedCount === visibleItems.length;
+  const selectedCount = useSelectedIds(visibleIds).length;
+  const isAllSelected = selectedCount > 0 && selectedCount === visibleIds.length;
   const title = strings.selection.count(selectedCount);
   useBackHandler(true, endSelection);
   useAnnouncement(title);
@@ -26,7 +25,7 @@ export function SelectionTitleBar({ visibleItems }: { visibleItems: Item[] }): R
     >
       <TextButton
         label={isAllSelected ? strings.selection.selectNone : strings.selection.selectAll}
-        onPress={() => selectItems(isAllSelected ? [] : visibleItems.map((item) => item.id))}
+        onPress={() => selectItems(isAllSelected ? [] : visibleIds)}
       />
       <IconButton icon="close" label={strings.selection.end} onPress={endSelection} />
     </TitleBar>

@@ -6,6 +6,7 @@ import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useServices } from '../../services/ServicesContext';
 import { usePlan } from '../../store/hooks';
+import { selectItemsById } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { BOX_ICON } from '../icons';
 import { Checkbox, joinLabels, Tag, Touchable } from '../ui';
@@ -13,7 +14,7 @@ import { describeItem, ItemSummary } from './ItemSummary';
 import { SelectableRow } from './SelectableRow';
 
 type Props = {
-  item: Item;
+  itemId: string;
   showsRoom: boolean;
   isLarge?: boolean;
   /** Defined only in selection mode, where a tap calls `onSelect`. */
@@ -24,12 +25,15 @@ type Props = {
 };
 
 export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
-  const { item, showsRoom, isLarge, isSelected, onPackedChange, onEdit, onSelect } = props;
+  const { itemId, showsRoom, isLarge, isSelected, onPackedChange, onEdit, onSelect } = props;
   const { haptics } = useServices();
+  const item = usePlan((plan) => selectItemsById(plan).get(itemId));
   const roomName = usePlan((plan) =>
-    showsRoom ? findById(plan.rooms, item.roomId)?.name : undefined,
+    showsRoom ? findById(plan.rooms, item?.roomId)?.name : undefined,
   );
-  const boxNumber = usePlan((plan) => findById(plan.boxes, item.boxId)?.number);
+  const boxNumber = usePlan((plan) => findById(plan.boxes, item?.boxId)?.number);
+  if (!item) return null;
+
   const boxName = boxNumber !== undefined && strings.boxes.name(boxNumber);
   const isSelecting = isSelected !== undefined;
   const description = joinLabels(roomName, boxName, describeItem(item));
@@ -43,10 +47,10 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
     </ItemSummary>
   );
 
-  function handlePackedChange(packed: boolean): void {
+  const handlePackedChange = (packed: boolean): void => {
     haptics.playTick();
     onPackedChange(item, packed);
-  }
+  };
 
   if (isSelecting) {
     return (
@@ -54,7 +58,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
         name={item.name}
         isSelected={isSelected}
         accessibilityHint={joinLabels(item.packed && strings.itemFields.packed, description)}
-        onPress={() => onSelect?.(item.id)}
+        onPress={() => onSelect?.(itemId)}
         style={styles.selectable}
       >
         {summary}
@@ -73,7 +77,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
         aria-label={strings.items.edit(item.name)}
         aria-valuetext={description}
         onPress={() => onEdit(item)}
-        onLongPress={onSelect && (() => onSelect(item.id))}
+        onLongPress={onSelect && (() => onSelect(itemId))}
         style={styles.summary}
       >
         {summary}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Typography } from './Typography';
-import { radii, spacing, useColors, type ColorName } from '../../theme';
+import { radii, spacing, useFillStyles, type ColorName } from '../../theme';
 
 export type BadgeTone = 'highlight' | 'accent' | 'muted';
 
@@ -13,14 +13,10 @@ const TONE_COLORS: Record<BadgeTone, { fill: ColorName; content: ColorName }> = 
 };
 
 export function Badge({ label, tone }: { label: string; tone: BadgeTone }): ReactNode {
-  const colors = useColors();
+  const fillStyles = useFillStyles();
   const { fill, content } = TONE_COLORS[tone];
   return (
-    <Typography
-      variant="badge"
-      color={content}
-      style={[styles.badge, { backgroundColor: colors[fill] }]}
-    >
+    <Typography variant="badge" color={content} style={[styles.badge, fillStyles[fill]]}>
       {label}
     </Typography>
   );

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
-import { radii, sizes, spacing, useColors, type ColorName } from '../../theme';
+import { radii, sizes, spacing, useFillStyles, type ColorName } from '../../theme';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger';
 
@@ -24,12 +24,12 @@ export function Button({
   style,
   ...touchableProps
 }: Props): ReactNode {
-  const colors = useColors();
+  const fillStyles = useFillStyles();
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
+      style={[styles.button, fillStyles[fill], style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={content} />}

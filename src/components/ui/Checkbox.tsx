@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { radii, sizes, useColors, type ColorName } from '../../theme';
+import { createStyleHook, radii, sizes, useFillStyles, type ColorName } from '../../theme';
 
 type IndicatorProps = {
   isChecked: boolean;
@@ -20,16 +20,11 @@ export function CheckIndicator({
   shape = 'round',
   color = 'accent',
 }: IndicatorProps): ReactNode {
-  const colors = useColors();
-  const appearance = {
-    width: size,
-    height: size,
-    borderRadius: shape === 'round' ? size / 2 : radii.badge,
-    borderColor: isChecked ? colors[color] : colors.outline,
-    backgroundColor: isChecked ? colors[color] : undefined,
-  };
+  const styles = useStyles();
+  const fillStyles = useFillStyles();
+  const stateStyle = isChecked ? fillStyles[color] : styles.unchecked;
   return (
-    <View style={[styles.indicator, appearance]}>
+    <View style={[styles.indicator, styles[shape], stateStyle, { width: size, height: size }]}>
       {isChecked && <Icon name="check-bold" size={Math.round(size * 0.6)} color="onAccent" />}
     </View>
   );
@@ -38,6 +33,7 @@ export function CheckIndicator({
 type CheckboxProps = IndicatorProps & { label: string; onChange: (isChecked: boolean) => void };
 
 export function Checkbox({ label, onChange, ...indicatorProps }: CheckboxProps): ReactNode {
+  const styles = useStyles();
   const { isChecked } = indicatorProps;
   return (
     <Touchable
@@ -52,8 +48,11 @@ export function Checkbox({ label, onChange, ...indicatorProps }: CheckboxProps):
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { alignItems: 'center', justifyContent: 'center', borderWidth: 2 },
+const useStyles = createStyleHook((colors) => ({
+  indicator: { alignItems: 'center', justifyContent: 'center' },
+  round: { borderRadius: radii.round },
+  square: { borderRadius: radii.badge },
+  unchecked: { borderWidth: 2, borderColor: colors.outline },
   target: {
     minHeight: sizes.touchTarget,
     alignSelf: 'stretch',
@@ -61,4 +60,4 @@ const styles = StyleSheet.create({
     paddingLeft: 16,
     paddingRight: 14,
   },
-});
+}));

@@ -1,7 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import { useColors, type ColorName } from '../../theme';
+import { useTextColorStyles, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -9,8 +10,21 @@ export const ICON_FONT = MaterialCommunityIcons.font;
 
 type Props = { name: IconName; size?: number; color?: ColorName };
 
-/** Decorative: the surrounding control provides the label. */
+/**
+ * Decorative: the surrounding control provides the label. Start-up loads `ICON_FONT`, so this
+ * renders the glyph directly, without the two stateful wrappers of the library's component.
+ */
 export function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {
-  const colors = useColors();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+  const colorStyles = useTextColorStyles();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, colorStyles[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: MaterialCommunityIcons.getFontFamily() } });

@@ -1,42 +1,41 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-
-import { SPRING_CONFIG } from '../../theme';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 export type TouchableProps = Omit<PressableProps, 'style' | 'children'> & {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
 
-/** A control that shrinks and dims while pressed. Under Reduce Motion it only dims. */
+/**
+ * A control that shrinks and dims while pressed. Under Reduce Motion it only dims. The styles are
+ * static because an animated style on every row and chip makes a list slow to mount.
+ */
 export function Touchable({
   style,
   role = 'button',
   disabled,
   ...pressableProps
 }: TouchableProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
-  const pressure = useSharedValue(0);
-  const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? 0.4 : 1 - 0.25 * pressure.get(),
-    transform: [{ scale: isMotionReduced ? 1 : 1 - 0.03 * pressure.get() }],
-  }));
+  const pressedStyle = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
-    <AnimatedPressable
+    <Pressable
       role={role}
       disabled={disabled}
-      onPressIn={() => pressure.set(1)}
-      onPressOut={() => pressure.set(withSpring(0, SPRING_CONFIG))}
-      style={[style, feedbackStyle]}
+      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: 0.7 },
+  shrunk: { opacity: 0.8, transform: [{ scale: 0.97 }] },
+  disabled: { opacity: 0.4 },
+});

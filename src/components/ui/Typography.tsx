@@ -4,7 +4,7 @@ import { Text, type TextProps } from 'react-native';
 import {
   getMaxFontScale,
   textStyles,
-  useColors,
+  useTextColorStyles,
   type ColorName,
   type TextVariant,
 } from '../../theme';
@@ -17,11 +17,11 @@ export function Typography({
   style,
   ...textProps
 }: Props): ReactNode {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[textStyles[variant], { color: colors[color] }, style]}
+      style={[textStyles[variant], colorStyles[color], style]}
       {...textProps}
     />
   );

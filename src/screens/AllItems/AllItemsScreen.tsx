@@ -8,7 +8,7 @@ import { ItemList } from '../../components/ItemList/ItemList';
 import { useListActions, useListState } from '../../components/ItemList/ListStateProvider';
 import { SelectionDock } from '../../components/ItemList/SelectionDock';
 import { SelectionTitleBar } from '../../components/ItemList/SelectionTitleBar';
-import { useFilteredItems } from '../../components/ItemList/useFilteredItems';
+import { useVisibleIds } from '../../components/ItemList/useVisibleIds';
 import { NoRoomsMessage } from '../../components/Rooms/NoRoomsMessage';
 import {
   Button,
@@ -20,8 +20,6 @@ import {
   useOpenOverlay,
   type MenuOption,
 } from '../../components/ui';
-import { sortByRoom } from '../../domain/ordering';
-import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { usePlan } from '../../store/hooks';
 
@@ -65,10 +63,10 @@ function ListMenuButton(): ReactNode {
 
 export function AllItemsScreen(): ReactNode {
   const navigation = useNavigation();
-  const list = useRef<FlashListRef<Item>>(null);
-  const rooms = usePlan((plan) => plan.rooms);
-  const items = usePlan((plan) => plan.items);
-  const visibleItems = useFilteredItems(sortByRoom(items, rooms));
+  const list = useRef<FlashListRef<string>>(null);
+  const hasRooms = usePlan((plan) => plan.rooms.length > 0);
+  const itemCount = usePlan((plan) => plan.items.length);
+  const visibleIds = useVisibleIds();
   const query = useListState((state) => state.filters.query);
   const isSelecting = useListState((state) => state.selectedIds !== null);
   const { resetList } = useListActions();
@@ -89,18 +87,18 @@ export function AllItemsScreen(): ReactNode {
   }, [query]);
 
   function renderTitleBar(): ReactNode {
-    if (isSelecting) return <SelectionTitleBar visibleItems={visibleItems} />;
+    if (isSelecting) return <SelectionTitleBar visibleIds={visibleIds} />;
     if (isSearching) return <SearchTitleBar onClose={() => setIsSearching(false)} />;
     return (
       <TitleBar title={strings.tabs.AllItems}>
-        {items.length > 0 && (
+        {itemCount > 0 && (
           <IconButton
             icon="magnify"
             label={strings.filters.search}
             onPress={() => setIsSearching(true)}
           />
         )}
-        {items.length > 0 && <ListMenuButton />}
+        {itemCount > 0 && <ListMenuButton />}
       </TitleBar>
     );
   }
@@ -110,11 +108,11 @@ export function AllItemsScreen(): ReactNode {
       {renderTitleBar()}
       <ItemList
         ref={list}
-        visibleItems={visibleItems}
-        itemCount={items.length}
-        emptyMessage={rooms.length === 0 ? <NoRoomsMessage /> : <NoItemsMessage />}
+        visibleIds={visibleIds}
+        itemCount={itemCount}
+        emptyMessage={hasRooms ? <NoItemsMessage /> : <NoRoomsMessage />}
       />
-      {isSelecting && <SelectionDock visibleItems={visibleItems} />}
+      {isSelecting && <SelectionDock visibleIds={visibleIds} />}
     </Screen>
   );
 }

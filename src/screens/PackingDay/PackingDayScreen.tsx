@@ -18,12 +18,12 @@ import {
   useOpenOverlay,
 } from '../../components/ui';
 import { exportRemainingItems } from '../../domain/exportText';
-import { sortForPackingDay } from '../../domain/ordering';
 import { countRemaining } from '../../domain/progress';
 import type { Item } from '../../domain/types';
 import { useGoBack } from '../../hooks/useGoBack';
 import { strings } from '../../locales/en';
-import { useActions, useDaysLeft, usePlan, useProgress } from '../../store/hooks';
+import { useActions, useDaysLeft, useItemIds, usePlan, useProgress } from '../../store/hooks';
+import { selectItemsById, selectPackingOrder } from '../../store/selectors';
 import { contentColumn, sizes, spacing } from '../../theme';
 
 const labels = strings.packingDay;
@@ -83,13 +83,13 @@ function NothingLeftMessage(): ReactNode {
 export function PackingDayScreen(): ReactNode {
   const { packItemWithUndo, setItemPacked, clearNotice } = useActions();
   const openOverlay = useOpenOverlay();
-  const items = usePlan((plan) => plan.items);
-  const rooms = usePlan((plan) => plan.rooms);
   const { retainedIds, retainItem } = useRetainedIds();
-  const visibleItems = sortForPackingDay(
-    items.filter((item) => !item.packed || retainedIds.has(item.id)),
-    rooms,
-  );
+  const visibleIds = useItemIds((plan) => {
+    const itemsById = selectItemsById(plan);
+    return selectPackingOrder(plan).filter(
+      (id) => !itemsById.get(id)?.packed || retainedIds.has(id),
+    );
+  });
 
   function handlePackedChange(item: Item, packed: boolean): void {
     if (packed) {
@@ -109,11 +109,11 @@ export function PackingDayScreen(): ReactNode {
     <Screen>
       <PackingDayHeader />
       <CardList
-        rows={visibleItems}
-        getKey={(item) => item.id}
-        renderRow={(item) => (
+        rows={visibleIds}
+        getKey={(itemId) => itemId}
+        renderRow={(itemId) => (
           <ItemRow
-            item={item}
+            itemId={itemId}
             showsRoom
             isLarge
             onPackedChange={handlePackedChange}

@@ -12,12 +12,12 @@ import {
   type MenuOption,
 } from '../../components/ui';
 import { exportRoom } from '../../domain/exportText';
-import type { Item, Room } from '../../domain/types';
+import type { Room } from '../../domain/types';
 import { useGoBack } from '../../hooks/useGoBack';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 
-export function RoomMenuButton({ room, roomItems }: { room: Room; roomItems: Item[] }): ReactNode {
+export function RoomMenuButton({ room, itemCount }: { room: Room; itemCount: number }): ReactNode {
   const { renameRoom, deleteRoom, shareText } = useActions();
   const { selectItems } = useListActions();
   const openOverlay = useOpenOverlay();
@@ -28,7 +28,7 @@ export function RoomMenuButton({ room, roomItems }: { room: Room; roomItems: Ite
     openOverlay(
       <DeleteDialog
         subject={room.name}
-        message={labels.deleteMessage(roomItems.length)}
+        message={labels.deleteMessage(itemCount)}
         onDelete={() => deleteRoom(room)}
         onDeleted={goBack}
       />,
@@ -36,7 +36,7 @@ export function RoomMenuButton({ room, roomItems }: { room: Room; roomItems: Ite
   }
 
   const options: (MenuOption | false)[] = [
-    roomItems.length > 0 && {
+    itemCount > 0 && {
       label: strings.selection.start,
       icon: 'checkbox-multiple-marked-outline',
       onSelect: () => selectItems([]),
@@ -44,7 +44,7 @@ export function RoomMenuButton({ room, roomItems }: { room: Room; roomItems: Ite
     {
       label: strings.suggestions.action,
       icon: 'playlist-plus',
-      onSelect: () => openOverlay(<SuggestionsSheet room={room} roomItems={roomItems} />),
+      onSelect: () => openOverlay(<SuggestionsSheet room={room} />),
     },
     {
       label: strings.import.title,

@@ -11,15 +11,17 @@ import { ItemList } from '../../components/ItemList/ItemList';
 import { ListStateProvider, useListState } from '../../components/ItemList/ListStateProvider';
 import { SelectionDock } from '../../components/ItemList/SelectionDock';
 import { SelectionTitleBar } from '../../components/ItemList/SelectionTitleBar';
-import { useFilteredItems } from '../../components/ItemList/useFilteredItems';
+import { useVisibleIds } from '../../components/ItemList/useVisibleIds';
 import { BackButton } from '../../components/Layout/BackButton';
 import { Button, EmptyMessage, Screen, TitleBar, useOpenOverlay } from '../../components/ui';
 import { findOpenBox } from '../../domain/boxes';
 import { findById } from '../../domain/collections';
-import type { Item, Room } from '../../domain/types';
+import { getRoomProgress } from '../../domain/progress';
+import type { Room } from '../../domain/types';
 import { strings } from '../../locales/en';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../store/hooks';
+import { selectProgress } from '../../store/selectors';
 
 function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
   const openOverlay = useOpenOverlay();
@@ -29,16 +31,16 @@ function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
         variant="secondary"
         icon="playlist-plus"
         label={strings.suggestions.action}
-        onPress={() => openOverlay(<SuggestionsSheet room={room} roomItems={[]} />)}
+        onPress={() => openOverlay(<SuggestionsSheet room={room} />)}
       />
     </EmptyMessage>
   );
 }
 
 function RoomDetail({ room }: { room: Room }): ReactNode {
-  const list = useRef<FlashListRef<Item>>(null);
-  const roomItems = usePlan((plan) => plan.items).filter((item) => item.roomId === room.id);
-  const visibleItems = useFilteredItems(roomItems);
+  const list = useRef<FlashListRef<string>>(null);
+  const itemCount = usePlan((plan) => getRoomProgress(selectProgress(plan), room.id).itemCount);
+  const visibleIds = useVisibleIds(room.id);
   const openBox = usePlan((plan) => findOpenBox(plan.boxes, room.id));
   const isSelecting = useListState((state) => state.selectedIds !== null);
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
@@ -46,7 +48,7 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
   return (
     <Screen avoidsKeyboard>
       {isSelecting ? (
-        <SelectionTitleBar visibleItems={visibleItems} />
+        <SelectionTitleBar visibleIds={visibleIds} />
       ) : (
         <TitleBar
           leading={
@@ -57,24 +59,24 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
           }
         >
           {!openBox && <StartBoxButton room={room} />}
-          <RoomMenuButton room={room} roomItems={roomItems} />
+          <RoomMenuButton room={room} itemCount={itemCount} />
         </TitleBar>
       )}
       {openBox && <OpenBoxBar box={openBox} />}
       <ItemList
         ref={list}
         roomId={room.id}
-        visibleItems={visibleItems}
-        itemCount={roomItems.length}
+        visibleIds={visibleIds}
+        itemCount={itemCount}
         onScroll={(offset) => setIsHeadingHidden(offset > ROOM_HEADING_HEIGHT)}
         header={<RoomHeading room={room} />}
         emptyMessage={<EmptyRoomMessage room={room} />}
       />
-      {isSelecting && <SelectionDock visibleItems={visibleItems} />}
+      {isSelecting && <SelectionDock visibleIds={visibleIds} />}
       <QuickAddDock
         room={room}
         isHidden={isSelecting}
-        onAdded={() => list.current?.scrollToEnd()}
+        onAdded={() => list.current?.scrollToEnd({ animated: false })}
       />
     </Screen>
   );

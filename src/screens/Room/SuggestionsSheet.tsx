@@ -17,7 +17,7 @@ import { findPresetTemplate } from '../../domain/rows';
 import { getTemplateItemDetails } from '../../domain/seeding';
 import { findSimilarTemplate, SUGGESTION_TEMPLATES } from '../../domain/suggestions';
 import { getNameKey } from '../../domain/text';
-import type { Item, Room } from '../../domain/types';
+import type { Room } from '../../domain/types';
 import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
@@ -27,22 +27,18 @@ const TEMPLATE_OPTIONS = SUGGESTION_TEMPLATES.map(({ roomName }) => ({
   label: roomName,
 }));
 
-export function SuggestionsSheet({
-  room,
-  roomItems,
-}: {
-  room: Room;
-  roomItems: Item[];
-}): ReactNode {
+export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
   const { addItems } = useActions();
   const { closeOverlay } = useOverlay();
-  const move = usePlan((plan) => plan.move);
+  // The plan as it was on opening, so that rows do not become duplicates during the save.
+  const [{ move, items }] = useState(usePlan((plan) => plan));
   const [template, setTemplate] = useState(
     findSimilarTemplate(room.name) ?? FORGOTTEN_ITEMS_TEMPLATE,
   );
   const [isPickerExpanded, setIsPickerExpanded] = useState(false);
   const [choicesByName, setChoicesByName] = useState<Record<string, boolean>>({});
 
+  const roomItems = items.filter((item) => item.roomId === room.id);
   const existingNameKeys = new Set(roomItems.map((item) => getNameKey(item.name)));
   const suggestions = template.items.map((templateItem) => {
     const isPresent = existingNameKeys.has(getNameKey(templateItem.name));
