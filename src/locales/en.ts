@@ -10,10 +10,9 @@ import {
   MAX_ROOM_COUNT,
 } from '../constants/limits';
 
-const numberFormat = new Intl.NumberFormat('en');
-
+/** Groups the digits of an integer. `Intl.NumberFormat` would load locale data during start-up. */
 function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  return String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 function formatCount(count: number, singular: string, plural = `${singular}s`): string {

@@ -1,3 +1,4 @@
+import { memoizeOne } from 'memoize-one';
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 
@@ -13,16 +14,13 @@ export function useColors(): Colors {
   return COLORS_BY_SCHEME[useActiveScheme()];
 }
 
-/** Builds the styles once per scheme and returns a hook that selects the active ones. */
+/** Returns a hook for the styles of the active scheme, which are built on first use. */
 export function createStyleHook<const Styles extends Record<string, TextStyle>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const stylesByScheme = {
-    light: StyleSheet.create(defineStyles(COLORS_BY_SCHEME.light)),
-    dark: StyleSheet.create(defineStyles(COLORS_BY_SCHEME.dark)),
-  };
+  const getStyles = memoizeOne((colors: Colors) => StyleSheet.create(defineStyles(colors)));
   return function useStyles() {
-    return stylesByScheme[useActiveScheme()];
+    return getStyles(useColors());
   };
 }
 

@@ -6,7 +6,7 @@ import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useServices } from '../../services/ServicesContext';
 import { usePlan } from '../../store/hooks';
-import { selectItemsById } from '../../store/selectors';
+import { selectItem } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { BOX_ICON } from '../icons';
 import { Checkbox, joinLabels, Tag, Touchable } from '../ui';
@@ -27,7 +27,7 @@ type Props = {
 export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
   const { itemId, showsRoom, isLarge, isSelected, onPackedChange, onEdit, onSelect } = props;
   const { haptics } = useServices();
-  const item = usePlan((plan) => selectItemsById(plan).get(itemId));
+  const item = usePlan((plan) => selectItem(plan, itemId));
   const roomName = usePlan((plan) =>
     showsRoom ? findById(plan.rooms, item?.roomId)?.name : undefined,
   );

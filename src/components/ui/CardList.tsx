@@ -9,6 +9,9 @@ import { createStyleHook, radii, spacing } from '../../theme';
 /** FlashList otherwise scrolls to keep a row in view when a filter inserts rows above it. */
 export const NO_SCROLL_ANCHORING = { disabled: true };
 
+/** About two rows on each side of the viewport. Every filter change renders them again. */
+const DRAW_DISTANCE = 120;
+
 type Props<Row> = {
   ref?: Ref<FlashListRef<Row>>;
   rows: Row[];
@@ -46,6 +49,7 @@ export function CardList<Row>({
     <FlashList
       ref={ref}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getKey}
       renderItem={renderCell}
       ListHeaderComponent={header}

@@ -7,6 +7,7 @@ import { ProgressCard } from './ProgressCard';
 import { ReorderRoomsSheet } from './ReorderRoomsSheet';
 import { ROOM_CARD_MARGIN, RoomCard } from './RoomCard';
 import { TimelinePreview } from './TimelinePreview';
+import { useAllItemsPreload } from './useAllItemsPreload';
 import { CountdownChip } from '../../components/Progress/CountdownChip';
 import { NoRoomsMessage } from '../../components/Rooms/NoRoomsMessage';
 import {
@@ -35,6 +36,7 @@ export function DashboardScreen(): ReactNode {
   const hasBoxes = usePlan((plan) => plan.boxes.length > 0);
   const columnCount = getColumnCount(useTextWidth());
   const scrollPadding = useScrollPadding(sizes.gutter - ROOM_CARD_MARGIN);
+  useAllItemsPreload();
 
   return (
     <Screen>

@@ -23,7 +23,7 @@ import type { Item } from '../../domain/types';
 import { useGoBack } from '../../hooks/useGoBack';
 import { strings } from '../../locales/en';
 import { useActions, useDaysLeft, useItemIds, usePlan, useProgress } from '../../store/hooks';
-import { selectItemsById, selectPackingOrder } from '../../store/selectors';
+import { selectPackingOrder } from '../../store/selectors';
 import { contentColumn, sizes, spacing } from '../../theme';
 
 const labels = strings.packingDay;
@@ -84,12 +84,11 @@ export function PackingDayScreen(): ReactNode {
   const { packItemWithUndo, setItemPacked, clearNotice } = useActions();
   const openOverlay = useOpenOverlay();
   const { retainedIds, retainItem } = useRetainedIds();
-  const visibleIds = useItemIds((plan) => {
-    const itemsById = selectItemsById(plan);
-    return selectPackingOrder(plan).filter(
-      (id) => !itemsById.get(id)?.packed || retainedIds.has(id),
-    );
-  });
+  const visibleIds = useItemIds((plan) =>
+    selectPackingOrder(plan)
+      .filter((item) => !item.packed || retainedIds.has(item.id))
+      .map((item) => item.id),
+  );
 
   function handlePackedChange(item: Item, packed: boolean): void {
     if (packed) {
