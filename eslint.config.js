@@ -26,7 +26,7 @@ module.exports = defineConfig([
         'error',
         {
           zones: [
-            { target: ['./src', './index.tsx'], from: ['./dev', './e2e', './scripts', './tests'] },
+            { target: ['./src', './index.ts'], from: ['./dev', './e2e', './scripts', './tests'] },
             defineZone('domain', ['db', 'hooks', 'services', 'store', ...UI_LAYERS]),
             defineZone('db', ['hooks', 'services', 'store', ...UI_LAYERS]),
             defineZone('store', UI_LAYERS),

@@ -1,6 +1,5 @@
 import { Gabarito_800ExtraBold } from '@expo-google-fonts/gabarito/800ExtraBold';
 import { useFonts } from 'expo-font';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -18,8 +17,6 @@ import { ThemeProvider } from './startup/ThemeProvider';
 import { useStartup } from './startup/useStartup';
 import { AppStoreContext, useAppState } from './store/hooks';
 import { DISPLAY_FONT_FAMILY } from './theme';
-
-void preventAutoHideAsync();
 
 function LoadedApp(): ReactNode {
   const theme = useAppState((state) => state.settings.theme);

@@ -24,6 +24,9 @@ export const EDGE_JOURNEYS: Journey[] = [
       await captureScreen('no-items', 'Cancel', 'Back');
       await captureScreen('boxes', 'Dashboard', 'Boxes');
       await captureScreen('dashboard-end', 'Back');
+      await app.pressControls('All items', 'Import a list');
+      await app.fillField('Your list', 'Attic:\nSkis');
+      await captureScreen('removed-room', 'Preview', 'Add 1 item', 'Dashboard', /^Attic,/, 'Undo');
     },
   },
   {

@@ -232,6 +232,7 @@ export const strings = {
     namePlaceholder: 'Guest bedroom',
     none: 'No rooms yet — add the first one.',
     empty: 'No items yet — add the first one.',
+    removed: 'This room has been removed.',
     menu: 'Room menu',
     rename: 'Rename room',
     share: 'Share this room',

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { TabRoutes } from './routes';
 import { useListState } from '../components/ItemList/ListStateProvider';
@@ -43,7 +44,9 @@ function AddItemButton(): ReactNode {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const isSelecting = useListState((listState) => listState.selectedIds !== null);
   const activeName = state.routes[state.index]?.name;
-  if (isSelecting) return null;
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // In both cases All items shows a dock of its own.
+  if (isSelecting || (isKeyboardVisible && activeName === 'AllItems')) return null;
 
   function selectTab(key: string, name: string): void {
     // A list listens to this event to scroll to its top.

@@ -4,6 +4,7 @@ import {
   createEmptyRooms,
   createSmallHome,
   createTestPlan,
+  expectHeading,
   expectText,
   findByName,
   getCheckbox,
@@ -12,6 +13,7 @@ import {
   launchOnTab,
   pressButton,
   pressCheckbox,
+  pressTab,
   selectOption,
   typeText,
 } from '../support';
@@ -98,6 +100,14 @@ test('Undo removes the imported items and rooms', async () => {
   const app = await previewText('Kitchen:\nWhisk\nAttic:\nSkis', plan);
   await pressButton('Add 2 items', 'Undo');
   expect(await app.readPlan()).toEqual(plan);
+});
+
+test('Undo inside an imported room leaves a way back', async () => {
+  await previewText('Attic:\nSkis');
+  await pressButton('Add 1 item');
+  await pressTab('Dashboard');
+  await pressButton(/^Attic,/, 'Undo', 'Back');
+  expectHeading('Your move');
 });
 
 test('a failure after the rooms are written leaves no room behind', async () => {

@@ -19,6 +19,7 @@ import {
   pressCheckbox,
   pressHardwareBack,
   pressRadio,
+  setKeyboardVisible,
 } from '../support';
 
 jest.mock('expo-status-bar', () => ({ StatusBar: jest.fn(() => null) }));
@@ -68,6 +69,16 @@ describe.each([
       new Set(['handled']),
     );
   });
+});
+
+test('a snackbar on All items stays above the keyboard', async () => {
+  setKeyboardVisible(true);
+  const app = await launchOnTab('All items');
+  app.database.failStatements();
+  await pressCheckbox('Kettle');
+  expect(getAncestors(screen.getByRole('alert')).map(({ props }) => props.behavior)).toContain(
+    'padding',
+  );
 });
 
 test('the hardware back button closes the dialog, then the sheet, then the screen', async () => {

@@ -1,4 +1,5 @@
 import { AccessibilityInfo, AppState, BackHandler, Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
 export const backListeners = new Set();
@@ -24,11 +25,16 @@ export function setMotionReduced(isReduced) {
   useReducedMotion.mockReturnValue(isReduced);
 }
 
+export function setKeyboardVisible(isVisible) {
+  useKeyboardState.mockImplementation((selector) => selector({ isVisible }));
+}
+
 /** Restores the default system settings of the simulated phone. */
 export function resetDevice() {
   recordListeners(BackHandler, backListeners);
   recordListeners(AppState, appStateListeners);
   setFontScale(1);
+  setKeyboardVisible(false);
   setScreenReaderEnabled(false);
   setMotionReduced(false);
 }

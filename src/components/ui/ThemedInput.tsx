@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { createStyleHook, MAX_BODY_FONT_SCALE, useActiveScheme, useColors } from '../../theme';
 
@@ -16,6 +16,7 @@ export function ThemedInput({ label, style, ...inputProps }: ThemedInputProps): 
       placeholder={label}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
+      selectionColor={Platform.select({ ios: colors.accent, android: colors.accentMuted })}
       selectionHandleColor={colors.accent}
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_BODY_FONT_SCALE}

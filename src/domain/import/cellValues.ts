@@ -27,3 +27,8 @@ export const parsePacked = createLookup<boolean>([
   [true, ['yes', 'y', 'true', '1', 'x', '[x]', 'packed', 'done', '✓', '✔', '☑', '✅']],
   [false, ['', 'no', 'n', 'false', '0', '-', '[ ]', '[]', 'unpacked', 'not packed', 'to do', '☐']],
 ]);
+
+/** A horizontal rule, a code fence or the separator row of a Markdown table. */
+export function isOnlyMarkup(text: string): boolean {
+  return /^[-=_*~#|:`,; ]+$/.test(text);
+}

@@ -2,14 +2,15 @@ import type { LineContent } from './types';
 import { strings } from '../../locales/en';
 
 // These patterns match the output of `exportText.ts`. Item and room lines are recognised by their
-// suffix, so a name that contains markup or a quantity is read back unchanged.
-const HEADER = /^Moving checklist — moving date \d{4}-\d\d-\d\d — .+ — \d+% packed$/;
+// suffix, so a name that contains markup or a quantity is read back unchanged. They accept any
+// whitespace character, because mail and chat apps substitute no-break spaces.
+const HEADER = /^Moving\schecklist\s—\smoving\sdate\s\d{4}-\d\d-\d\d\s—\s.+\s—\s\d+%\spacked$/;
 const ITEM =
-  /^\[(?<packed>[x ])\] (?<name>.+) ×(?<quantity>\d+) \((?<category>Fragile|Heavy|General), (?<priority>HIGH|MEDIUM|LOW)\)$/i;
-const ROOM = /^(?<roomName>.+) \(\d+\/\d+\)$/;
-const TIMELINE_LINE = /^Timeline$|^\[[x ]\] .+ — suggested \d{4}-\d\d-\d\d/i;
+  /^\[(?<packed>[x\s])\]\s(?<name>.+)\s×(?<quantity>\d+)\s\((?<category>Fragile|Heavy|General),\s(?<priority>HIGH|MEDIUM|LOW)\)$/i;
+const ROOM = /^(?<roomName>.+)\s\(\d+\/\d+\)$/;
+const TIMELINE_LINE = /^Timeline$|^\[[x\s]\]\s.+\s—\ssuggested\s\d{4}-\d\d-\d\d/i;
 const BOXES_LINE =
-  /^Boxes$|^(?:Total: \S+ box(?:es)?|Not in a box: \S+ items?|Box \d+|Missing boxes) — /;
+  /^Boxes$|^(?:Total:\s\S+\sbox(?:es)?|Not\sin\sa\sbox:\s\S+\sitems?|Box\s\d+|Missing\sboxes)\s—\s/;
 
 export function isExportLine(text: string): boolean {
   return HEADER.test(text) || ITEM.test(text);

@@ -26,7 +26,8 @@ export function createImportRow(
   focusAreas: FocusAreas,
 ): ImportRow {
   const values = {
-    quantity: parseQuantity((raw.quantity ?? '').replace(ZERO_FRACTION, '')) ?? undefined,
+    quantity:
+      parseQuantity((raw.quantity ?? '').normalize('NFKC').replace(ZERO_FRACTION, '')) ?? undefined,
     category: parseCategory(raw.category ?? ''),
     priority: parsePriority(raw.priority ?? ''),
     packed: parsePacked(raw.packed ?? ''),

@@ -34,6 +34,16 @@ test('export then import preserves the rooms and items of any valid plan', () =>
   );
 });
 
+test('an export with no-break spaces gives the same items', () => {
+  const { text } = exportChecklist(
+    createTestPlan({ Attic: [{ name: 'Skis', quantity: 2 }] }),
+    TODAY,
+  );
+  expect(parseList(text.replaceAll(' ', '\u00a0'), emptyPlan).groups).toEqual(
+    parseList(text, emptyPlan).groups,
+  );
+});
+
 function findValidationErrors({ groups }) {
   return groups
     .flatMap(({ roomName, rows }) => [

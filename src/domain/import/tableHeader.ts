@@ -6,7 +6,7 @@ import type { RawItem, SourceLine } from './types';
 
 export type ColumnField = Exclude<keyof RawItem, 'hasExtraCells'>;
 export type Column = { title: string; field: ColumnField | undefined };
-export type TableHeader = { lineNumber: number; delimiter: string; columns: Column[] };
+export type TableHeader = SourceLine & { delimiter: string; columns: Column[] };
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_LINES_ABOVE_HEADER = 30;
@@ -37,6 +37,13 @@ function getFields({ columns }: TableHeader): ColumnField[] {
   return columns.flatMap(({ field }) => field ?? []);
 }
 
+/** One known title is not enough in a line that reads as prose, such as "Items, various". */
+function isPlausibleHeader(header: TableHeader): boolean {
+  return (
+    header.columns.length > 1 && (new Set(getFields(header)).size > 1 || !/[,;] /.test(header.text))
+  );
+}
+
 /** Delimited data has the same cell count on every line. Prose has a space after a delimiter. */
 function isDelimitedData(lines: SourceLine[], delimiter: string): boolean {
   const cellCounts = lines.map(({ text }) => {
@@ -63,6 +70,7 @@ export function findTableHeader(lines: SourceLine[]): TableHeader | null {
     .flatMap(({ lineNumber, text }) =>
       DELIMITERS.map((delimiter) => ({
         lineNumber,
+        text,
         delimiter,
         columns: splitCells(text, delimiter).map((title) => ({
           title: title.trim(),
@@ -70,7 +78,7 @@ export function findTableHeader(lines: SourceLine[]): TableHeader | null {
         })),
       })),
     )
-    .filter(({ columns }) => columns.length > 1)
+    .filter(isPlausibleHeader)
     .sort((left, right) => getFields(right).length - getFields(left).length);
 
   const header = candidates.find((candidate) => getFields(candidate).includes('name'));

@@ -48,6 +48,8 @@ test.each([
       (line) => `| ${line.replaceAll(',', ' | ')} |`,
     ),
   ],
+  ['a code fence', `\`\`\`\n${TABLE}\`\`\``],
+  ['full-width digits', TABLE.replace('2', '２')],
   ['CRLF', TABLE.replaceAll('\n', '\r\n')],
   ['CR', TABLE.replaceAll('\n', '\r')],
   ['a BOM', `\ufeff${TABLE}`],

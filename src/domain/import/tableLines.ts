@@ -2,10 +2,10 @@ import { parse } from 'papaparse';
 
 import { strings } from '../../locales/en';
 import { UserFacingError } from '../UserFacingError';
+import { isOnlyMarkup } from './cellValues';
 import { findColumnField, type Column, type TableHeader } from './tableHeader';
 import type { LineContent, ParsedLine, RawItem } from './types';
 
-const MARKDOWN_SEPARATOR_CELL = /^:?-{2,}:?$/;
 const TOTAL_CELL = /^(sub|grand )?totals?:?$/i;
 
 /** The value of an unrecognised column goes into the note, so that it is not lost. */
@@ -27,7 +27,7 @@ function parseRow(cells: string[], columns: Column[]): LineContent {
   const reasons = strings.importSkipReasons;
   if (findColumnField(item.name) === 'name')
     return { kind: 'skipped', reason: reasons.tableHeader };
-  if (MARKDOWN_SEPARATOR_CELL.test(item.name)) return { kind: 'skipped', reason: reasons.noName };
+  if (isOnlyMarkup(item.name)) return { kind: 'skipped', reason: reasons.noName };
   if (TOTAL_CELL.test(item.name)) return { kind: 'skipped', reason: reasons.total };
   return { kind: 'item', item };
 }

@@ -67,6 +67,7 @@ test.each([
   '\t•\tKettle\n\t•\tWhisk',
   '1.\tKettle\n2.\tWhisk',
   'Name tags, stickers\nKettle',
+  'Kettle\n* Items, various',
 ])('%j is a list and not a table', (text) => {
   expect(parseItems(text)).toHaveLength(2);
 });

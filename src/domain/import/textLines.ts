@@ -1,7 +1,7 @@
 import { strings } from '../../locales/en';
 import { splitQuantity } from '../quickAdd';
 import { collapseWhitespace } from '../text';
-import { parseCategory, parsePriority } from './cellValues';
+import { isOnlyMarkup, parseCategory, parsePriority } from './cellValues';
 import { findColumnField } from './tableHeader';
 import type { LineContent, RawItem } from './types';
 
@@ -10,7 +10,6 @@ const UNCHECKED_BOX = /^(?:\[ ?\]|[☐□⬜◻]\ufe0f?) ?/;
 const CHECKED_BOX = /^(?:\[[x✓✔]\]|[☑☒✅✓✔]\ufe0f?) ?/i;
 const MARKDOWN_HEADING = /^#{1,6} (.+)$/;
 const BOLD = /^(?:\*\*|__)(.+)(?:\*\*|__)(:?)$/;
-const HORIZONTAL_RULE = /^[-=_*~#|:,; ]+$/;
 const QUOTED_CELL = /^"((?:[^"]|"")*)"$/;
 const TRAILING_TAGS = / ?\(([a-z, ]{3,30})\)$/i;
 
@@ -50,7 +49,7 @@ export function parseTextLine(text: string, isRoomName: (name: string) => boolea
   // A CSV file with one column has no delimiter, but it quotes cells that contain a comma.
   const line = collapseWhitespace(QUOTED_CELL.exec(text)?.[1]?.replaceAll('""', '"') ?? text);
   const reasons = strings.importSkipReasons;
-  if (HORIZONTAL_RULE.test(line)) return { kind: 'skipped', reason: reasons.noName };
+  if (isOnlyMarkup(line)) return { kind: 'skipped', reason: reasons.noName };
 
   const hasItemMarker = [BULLET, UNCHECKED_BOX, CHECKED_BOX].some((marker) => marker.test(line));
   if (!hasItemMarker) {

@@ -1,6 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SearchTitleBar } from './SearchTitleBar';
 import { ImportSheet } from '../../components/Import/ImportSheet';
@@ -9,6 +10,7 @@ import { useListActions, useListState } from '../../components/ItemList/ListStat
 import { SelectionDock } from '../../components/ItemList/SelectionDock';
 import { SelectionTitleBar } from '../../components/ItemList/SelectionTitleBar';
 import { useVisibleIds } from '../../components/ItemList/useVisibleIds';
+import { Dock } from '../../components/Layout/Dock';
 import { NoRoomsMessage } from '../../components/Rooms/NoRoomsMessage';
 import {
   Button,
@@ -71,6 +73,7 @@ export function AllItemsScreen(): ReactNode {
   const isSelecting = useListState((state) => state.selectedIds !== null);
   const { resetList } = useListActions();
   const [isSearching, setIsSearching] = useState(false);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   useScrollToTop(list);
 
   useEffect(
@@ -113,6 +116,7 @@ export function AllItemsScreen(): ReactNode {
         emptyMessage={hasRooms ? <NoItemsMessage /> : <NoRoomsMessage />}
       />
       {isSelecting && <SelectionDock visibleIds={visibleIds} />}
+      {!isSelecting && isKeyboardVisible && <Dock />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { SelectionDock } from '../../components/ItemList/SelectionDock';
 import { SelectionTitleBar } from '../../components/ItemList/SelectionTitleBar';
 import { useVisibleIds } from '../../components/ItemList/useVisibleIds';
 import { BackButton } from '../../components/Layout/BackButton';
+import { Dock } from '../../components/Layout/Dock';
 import { Button, EmptyMessage, Screen, TitleBar, useOpenOverlay } from '../../components/ui';
 import { findOpenBox } from '../../domain/boxes';
 import { findById } from '../../domain/collections';
@@ -82,8 +83,23 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
   );
 }
 
+/** Shown after a deletion, and when the import that added the room is undone. */
+function RemovedRoomScreen(): ReactNode {
+  return (
+    <Screen>
+      <TitleBar leading={<BackButton />} />
+      <EmptyMessage illustration="empty" message={strings.rooms.removed} />
+      <Dock />
+    </Screen>
+  );
+}
+
 export function RoomScreen({ route }: StackScreenProps<'Room'>): ReactNode {
   const room = usePlan((plan) => findById(plan.rooms, route.params.roomId));
-  // The room is absent between its deletion and the navigation that follows.
-  return <ListStateProvider>{room && <RoomDetail room={room} />}</ListStateProvider>;
+  if (!room) return <RemovedRoomScreen />;
+  return (
+    <ListStateProvider>
+      <RoomDetail room={room} />
+    </ListStateProvider>
+  );
 }

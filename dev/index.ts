@@ -1,13 +1,11 @@
-import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { createPreviewServices } from './previewServices';
-import { App } from '../src/App';
+import { registerApp } from '../src/registerApp';
 import { nativeServices } from '../src/services/nativeServices';
 
-const services =
+registerApp(
   Platform.OS === 'web'
     ? createPreviewServices(new URLSearchParams(location.search))
-    : nativeServices;
-
-registerRootComponent(() => <App services={services} />);
+    : nativeServices,
+);
