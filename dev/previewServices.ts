@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
 import { injectFault } from './faults';
@@ -20,6 +22,8 @@ function handleKeyUp(event: KeyboardEvent): void {
 /** The native services, with a stand-in for each one that a browser cannot run. */
 export function createPreviewServices(query: URLSearchParams): Services {
   window.addEventListener('keyup', handleKeyUp);
+  // react-native-web always reports 1. A larger value selects the layouts for large text.
+  Object.assign(Dimensions.get('window'), { fontScale: Number(query.get('fontScale') ?? 1) });
   const services: Services = {
     ...nativeServices,
     database: query.has('items') ? createSampleDriver(query) : nativeServices.database,

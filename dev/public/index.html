@@ -28,6 +28,13 @@
       [role='dialog'] {
         overflow: clip !important;
       }
+      /* On a phone, a multiline input grows with its text and a long placeholder is truncated. */
+      textarea {
+        field-sizing: content;
+      }
+      input {
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

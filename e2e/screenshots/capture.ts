@@ -34,16 +34,17 @@ async function captureJourney(
     deviceScaleFactor: 2,
     hasTouch: true,
   });
+  const hasLargeText = device.name === 'large-text';
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: device.insets });
-  await page.goto(`${origin}/?${journey.query}`);
+  await page.goto(`${origin}/?${journey.query}${hasLargeText ? '&fontScale=2' : ''}`);
   await page.getByRole('heading').first().waitFor();
 
   const app = new AppPage(page);
   let screenNumber = 0;
   await journey.run(async (name, ...controls) => {
     await app.pressControls(...controls);
-    if (device.name === 'large-text') await enlargeText(page);
+    if (hasLargeText) await enlargeText(page);
     await app.waitForTransition();
     screenNumber += 1;
     const fileName = `${journey.name}-${String(screenNumber).padStart(2, '0')}-${name}.png`;

@@ -128,7 +128,10 @@ export const MAIN_JOURNEYS: Journey[] = [
       await captureScreen('sheet', /^Box 1,/);
       await captureScreen('delete', 'Delete box');
       await captureScreen('missing', 'Cancel', 'Cancel', 'Missing');
-      await captureScreen('all-arrived', ...Array<RegExp>(5).fill(/^Box \d arrived/));
+      await captureScreen(
+        'all-arrived',
+        ...[1, 4, 5, 6, 7].map((number) => `Box ${number} arrived`),
+      );
     },
   },
 ];

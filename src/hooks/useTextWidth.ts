@@ -7,3 +7,7 @@ export function useTextWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return Math.min(width, sizes.maxContentWidth) / fontScale;
 }
+
+export function useIsSmallPhone(): boolean {
+  return useWindowDimensions().width < sizes.narrowWidth;
+}

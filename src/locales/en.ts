@@ -109,7 +109,7 @@ export const strings = {
   celebration: {
     room: (roomName: string) => `${roomName} is packed`,
     rooms: (count: number) => `${count} rooms are packed`,
-    home: 'Your whole home is packed',
+    home: 'Every room is packed',
   },
   startup: {
     newerSchema: {
@@ -189,7 +189,7 @@ export const strings = {
     },
     summary: {
       title: 'Your plan is ready',
-      message: 'You can change any of it as you go.',
+      message: 'You can change it as you go.',
       rooms: 'Rooms',
       items: 'To pack',
       estimate: (count: number) =>
@@ -449,7 +449,7 @@ export const strings = {
   },
   backupErrors: {
     foreign: "This file isn't a Lastbox backup. Choose a file made with “Save a backup”.",
-    damaged: 'This backup is incomplete or damaged. Try another copy of it.',
+    damaged: 'This backup is incomplete or damaged. Try another copy.',
     unreadable: "This file is damaged or isn't a Lastbox backup. Try another copy.",
     newer: 'This backup is from a newer version of Lastbox. Update the app, then try again.',
     tooLarge: `This file is over ${MAX_BACKUP_MEGABYTES} MB, too large to be a Lastbox backup.`,

@@ -6,6 +6,7 @@ export const sizes = {
   gutter: 20,
   maxContentWidth: 600,
   narrowWidth: 360,
+  singleColumnWidth: 270,
   touchTarget: 44,
   control: 52,
   dock: 62,

@@ -24,7 +24,7 @@ test('finishing a room is celebrated briefly', async () => {
 test('finishing the last room celebrates the home', async () => {
   await launchOnTab('All items', createTwoItemHome());
   await pressCheckbox('Kettle', 'Desk');
-  expectText('Your whole home is packed');
+  expectText('Every room is packed');
 });
 
 test.each([

@@ -92,6 +92,13 @@ describe('search', () => {
     expect(getListedItemNames()).toEqual(['Kettle']);
   });
 
+  test('hides the chips while the keyboard is up', async () => {
+    setKeyboardVisible(true);
+    await launchOnTab('All items');
+    await searchFor('desk');
+    expect(screen.queryByRole('checkbox', { name: 'Fragile' })).toBeNull();
+  });
+
   test('combines with the chips', async () => {
     await launchOnTab('All items');
     await pressCheckbox('Office');

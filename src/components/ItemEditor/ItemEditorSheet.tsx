@@ -79,6 +79,8 @@ export function ItemEditorSheet({ item, onSaved }: Props): ReactNode {
         variant="title"
         label={strings.itemFields.name}
         autoFocus={!item.name}
+        multiline
+        submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
       <ItemFields control={control} />

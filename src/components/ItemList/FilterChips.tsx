@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { toggleMember } from '../../domain/collections';
 import { usePlan } from '../../store/hooks';
@@ -46,6 +47,10 @@ function RoomChips(): ReactNode {
 }
 
 export function FilterChips({ showsRooms }: { showsRooms: boolean }): ReactNode {
+  const hasQuery = useListState((state) => state.filters.query !== '');
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  // The space above the keyboard belongs to the search results. Selected chips still apply.
+  if (hasQuery && isKeyboardVisible) return null;
   return (
     <>
       {showsRooms && <RoomChips />}

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemDetails, Priority } from '../../domain/types';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { strings } from '../../locales/en';
+import { sizes } from '../../theme';
 import { CATEGORY_ICONS } from '../icons';
 import { Badge, joinLabels, Tag, TagGroup, Typography, type BadgeTone } from '../ui';
 
@@ -32,6 +34,13 @@ export function describeItem(item: ItemDetails): string {
 
 /** The name, tags and priority badge of an item. The parent lays them out in a row. */
 export function ItemSummary({ item, isDimmed, roomName, children }: Props): ReactNode {
+  const hasLargeText = useTextWidth() < sizes.singleColumnWidth;
+  const badge = (
+    <Badge
+      label={strings.priorities[item.priority]}
+      tone={isDimmed ? 'muted' : PRIORITY_TONES[item.priority]}
+    />
+  );
   return (
     <>
       <View style={styles.text}>
@@ -53,12 +62,10 @@ export function ItemSummary({ item, isDimmed, roomName, children }: Props): Reac
           <Tag icon={CATEGORY_ICONS[item.category]} label={strings.categories[item.category]} />
           {children}
           {item.note && <Tag icon="note-text-outline" label={strings.itemFields.note} />}
+          {hasLargeText && badge}
         </TagGroup>
       </View>
-      <Badge
-        label={strings.priorities[item.priority]}
-        tone={isDimmed ? 'muted' : PRIORITY_TONES[item.priority]}
-      />
+      {!hasLargeText && badge}
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsSmallPhone } from '../../hooks/useTextWidth';
 import { contentColumn, createStyleHook, sizes, spacing } from '../../theme';
 import { NoticeSnackbar } from '../Notices/NoticeSnackbar';
 import { useHasOverlay } from '../ui';
@@ -18,10 +19,17 @@ export function Dock({ isInline = false, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isSmallPhone = useIsSmallPhone();
   const hasOverlay = useHasOverlay();
   return (
     <View style={[!isInline && styles.floating, { paddingBottom: insets.bottom + spacing.sm }]}>
-      <View style={[styles.column, isInline && styles.inlineColumn]}>
+      <View
+        style={[
+          styles.column,
+          isSmallPhone && styles.narrowColumn,
+          isInline && styles.inlineColumn,
+        ]}
+      >
         {isFocused && !hasOverlay && <NoticeSnackbar />}
         {children && <View style={styles.controls}>{children}</View>}
       </View>
@@ -50,6 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
+  narrowColumn: { paddingHorizontal: spacing.xs },
   inlineColumn: { paddingHorizontal: sizes.gutter },
   controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs },
   pill: {

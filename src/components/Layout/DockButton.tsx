@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useIsSmallPhone } from '../../hooks/useTextWidth';
 import { createStyleHook, radii } from '../../theme';
 import { Icon, Touchable, Typography, type IconName, type TouchableProps } from '../ui';
 
@@ -8,6 +9,7 @@ type Props = TouchableProps & { label: string; icon: IconName };
 /** An icon above its label, inside a `DockPill`. */
 export function DockButton({ label, icon, ...touchableProps }: Props): ReactNode {
   const styles = useStyles();
+  const isSmallPhone = useIsSmallPhone();
   const isSelected = touchableProps['aria-selected'];
   const color = isSelected === false ? 'textSecondary' : 'accent';
   return (
@@ -19,7 +21,12 @@ export function DockButton({ label, icon, ...touchableProps }: Props): ReactNode
       {...touchableProps}
     >
       <Icon name={icon} color={color} />
-      <Typography variant="tab" color={color} numberOfLines={1}>
+      <Typography
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        style={isSmallPhone && styles.narrowLabel}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -35,5 +42,6 @@ const useStyles = createStyleHook((colors) => ({
     gap: 1,
     borderRadius: radii.round,
   },
+  narrowLabel: { fontSize: 10 },
   selected: { paddingHorizontal: 4, backgroundColor: colors.accentMuted },
 }));

@@ -2,18 +2,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCountdown } from '../../domain/dates';
+import { useIsSmallPhone } from '../../hooks/useTextWidth';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { Icon, Typography } from '../ui';
 
 export function CountdownChip({ daysLeft }: { daysLeft: number }): ReactNode {
   const styles = useStyles();
+  const isSmallPhone = useIsSmallPhone();
   return (
     <View style={styles.chip}>
-      <Icon
-        name={daysLeft === 0 ? 'truck-outline' : 'calendar-blank-outline'}
-        size={18}
-        color="onHighlight"
-      />
+      {!isSmallPhone && (
+        <Icon
+          name={daysLeft === 0 ? 'truck-outline' : 'calendar-blank-outline'}
+          size={18}
+          color="onHighlight"
+        />
+      )}
       <Typography variant="label" color="onHighlight" style={styles.label}>
         {formatCountdown(daysLeft)}
       </Typography>

@@ -6,7 +6,6 @@ import { CATEGORY_ICONS } from '../../components/icons';
 import {
   Badge,
   Checkbox,
-  Icon,
   joinLabels,
   Tag,
   TagGroup,
@@ -83,7 +82,6 @@ export function BoxRow({ summary }: { summary: BoxSummary }): ReactNode {
             {openLabel && <Tag icon="package-variant" label={openLabel} />}
           </TagGroup>
         </View>
-        <Icon name="chevron-right" size={20} color="outline" />
       </Touchable>
     </View>
   );

@@ -25,8 +25,8 @@ import { useDaysLeft, usePlan } from '../../store/hooks';
 import { sizes } from '../../theme';
 
 function getColumnCount(textWidth: number): number {
-  if (textWidth < 270) return 1;
-  return textWidth < 540 ? 2 : 3;
+  if (textWidth < sizes.singleColumnWidth) return 1;
+  return textWidth < 2 * sizes.singleColumnWidth ? 2 : 3;
 }
 
 export function DashboardScreen(): ReactNode {

@@ -53,7 +53,7 @@ export function TimelinePreview(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
   ticks: { flexDirection: 'row', gap: spacing.xxs },
 });

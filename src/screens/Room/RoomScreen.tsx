@@ -59,7 +59,7 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
             </>
           }
         >
-          {!openBox && <StartBoxButton room={room} />}
+          {!openBox && <StartBoxButton room={room} isCompact={isHeadingHidden} />}
           <RoomMenuButton room={room} itemCount={itemCount} />
         </TitleBar>
       )}

@@ -3,20 +3,22 @@ import { StyleSheet } from 'react-native';
 
 import { NewBoxSheet } from './NewBoxSheet';
 import { BOX_ICON } from '../../components/icons';
-import { TextButton, useOpenOverlay } from '../../components/ui';
+import { IconButton, TextButton, useOpenOverlay } from '../../components/ui';
 import type { Room } from '../../domain/types';
 import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-export function StartBoxButton({ room }: { room: Room }): ReactNode {
+export function StartBoxButton({ room, isCompact }: { room: Room; isCompact: boolean }): ReactNode {
   const { startBox } = useActions();
   const openOverlay = useOpenOverlay();
   const startAndShowBox = useExclusiveHandler(async () => {
     const boxId = await startBox(room.id);
     if (boxId !== null) openOverlay(<NewBoxSheet boxId={boxId} roomName={room.name} />);
   });
+  if (isCompact)
+    return <IconButton icon={BOX_ICON} label={strings.boxes.start} onPress={startAndShowBox} />;
   return (
     <TextButton
       variant="label"

@@ -38,5 +38,5 @@ export function MovingDateRow(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  warning: { alignItems: 'flex-end', marginTop: -spacing.xs, marginBottom: spacing.sm },
+  warning: { alignItems: 'flex-start', marginLeft: 34, marginBottom: spacing.sm },
 });
