@@ -128,10 +128,8 @@ export const MAIN_JOURNEYS: Journey[] = [
       await captureScreen('sheet', /^Box 1,/);
       await captureScreen('delete', 'Delete box');
       await captureScreen('missing', 'Cancel', 'Cancel', 'Missing');
-      await captureScreen(
-        'all-arrived',
-        ...[1, 4, 5, 6, 7].map((number) => `Box ${number} arrived`),
-      );
+      await app.pressControls('All', ...[1, 4, 5, 6, 7].map((number) => `Box ${number} arrived`));
+      await captureScreen('all-arrived', 'Missing');
     },
   },
 ];

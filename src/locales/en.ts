@@ -247,6 +247,7 @@ export const strings = {
     moveDown: (roomName: string) => `Move ${roomName} down`,
     position: (roomName: string, position: number, count: number) =>
       `${roomName} is now ${position} of ${count}`,
+    thisRoom: 'this room',
     quickAdd: (roomName: string) => `Add to ${roomName}…`,
   },
   itemFields: {
@@ -331,8 +332,8 @@ export const strings = {
     name: (number: number) => `Box ${number}`,
     marking: (number: number, roomName: string) => `Box ${number}, ${roomName}`,
     none: 'No box',
-    noRoom: 'No room',
     start: 'Start a box',
+    next: 'Next box',
     startTitle: 'Write this on the box',
     startMessage: 'Each item you tick in this room goes in until you close the box.',
     startConfirm: 'Start packing',
@@ -341,7 +342,7 @@ export const strings = {
       count === 0 ? 'Tick items to put them in' : `${formatItemCount(count)} inside`,
     close: 'Close box',
     invitation: 'Know which box has what',
-    empty: 'No boxes yet — open a room and tap “Start a box”.',
+    empty: 'Open a room and tap “Start a box”.',
     chooseRoom: 'Choose a room',
     arrivedCount: (arrivedCount: number, boxCount: number) =>
       `${arrivedCount} of ${boxCount} arrived`,

@@ -61,6 +61,14 @@ describe('an open box', () => {
     expect((await app.readItem('Kettle')).boxId).toBeNull();
   });
 
+  test('is replaced by "Next box"', async () => {
+    await launchInKitchen();
+    await startBox();
+    await pressButton('Next box', 'Start packing');
+    await pressCheckbox('Kettle');
+    expect(getButton('Edit Kettle')).toHaveTextContent(/Box 2/);
+  });
+
   test('survives a restart', async () => {
     const app = await launchInKitchen();
     await startBox();

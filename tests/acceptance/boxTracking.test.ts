@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   createTestPlan,
   expectNoText,
   expectText,
@@ -89,6 +90,15 @@ test('Missing lists the other boxes with their contents', async () => {
   await pressCheckbox('Box 2 arrived');
   await pressRadio('Missing');
   expectText('Kettle, Mugs ×6');
+  expectNoText('Box 2, Office');
+});
+
+test('a box ticked under Missing stays for 1.5 seconds', async () => {
+  await launchOnBoxes();
+  await pressRadio('Missing');
+  await pressCheckbox('Box 2 arrived');
+  expectText('Box 2, Office');
+  await advanceTime(1500);
   expectNoText('Box 2, Office');
 });
 

@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import {
   expectText,
   getButton,
@@ -9,6 +11,7 @@ import {
   pressSwitch,
   pressTab,
   searchFor,
+  setKeyboardVisible,
   submitText,
   typeText,
 } from '../support';
@@ -51,6 +54,14 @@ test('Hide packed hides the packed items', async () => {
   await launchInKitchen();
   await pressSwitch('Hide packed');
   expect(getListedItemNames()).toEqual(['Wine glasses', 'Kettle', 'Microwave']);
+});
+
+test('a tick under Hide packed can be undone', async () => {
+  await launchInKitchen();
+  await pressSwitch('Hide packed');
+  await pressCheckbox('Kettle');
+  await pressButton('Undo');
+  expect(getListedItemNames()).toContain('Kettle');
 });
 
 test('filters stay while the Item editor opens and closes', async () => {

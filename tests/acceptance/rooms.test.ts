@@ -108,6 +108,12 @@ describe('suggested items', () => {
     expectText('0/13 packed');
   });
 
+  test('Undo removes them', async () => {
+    await launchInKitchen(createTestPlan({ Kitchen: [] }));
+    await pressButton('Add suggested items', 'Add 10 items', 'Undo');
+    expect(getListedItemNames()).toEqual([]);
+  });
+
   test('an item that is already in the room is marked and unticked', async () => {
     await launchInKitchen();
     await pressButton('Room menu', 'Add suggested items');

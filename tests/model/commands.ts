@@ -96,8 +96,8 @@ export function defineCommands({
       },
     ],
 
-    addItems: room && [
-      [[{ ...DETAILS, name, roomId: room.id }]],
+    addItem: room && [
+      [{ ...DETAILS, name, roomId: room.id }],
       (model, [id]) => addItem(model.plan, id, room.id, name),
     ],
     saveItem: item &&

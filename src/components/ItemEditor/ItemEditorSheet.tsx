@@ -24,7 +24,7 @@ type Props = {
 };
 
 export function ItemEditorSheet({ item, onSaved }: Props): ReactNode {
-  const { addItems, saveItem, deleteItems } = useActions();
+  const { addItem, saveItem, deleteItems } = useActions();
   const openOverlay = useOpenOverlay();
   const { closeOverlay } = useOverlay();
   const defaultValues = toFormValues(item);
@@ -32,18 +32,18 @@ export function ItemEditorSheet({ item, onSaved }: Props): ReactNode {
   const requestClose = useDiscardGuard(useFormState({ control }).isDirty);
   const { id } = item;
 
-  /** Resolves to the item's id, or to undefined when the write failed. */
-  async function writeItem(values: ItemFormValues): Promise<string | undefined> {
+  /** Resolves to the item's id, or to null when the write failed. */
+  async function writeItem(values: ItemFormValues): Promise<string | null> {
     const draft = toItemDraft(values);
-    if (id === undefined) return (await addItems([draft]))?.[0];
+    if (id === undefined) return addItem(draft);
     const { boxId, ...changes } = draft;
-    return (await saveItem(id, changes, boxId)) ? id : undefined;
+    return (await saveItem(id, changes, boxId)) ? id : null;
   }
 
   const submitForm = useExclusiveHandler(
     handleSubmit(async (values) => {
       const itemId = await writeItem(values);
-      if (itemId === undefined) return;
+      if (itemId === null) return;
       closeOverlay();
       onSaved?.(itemId);
     }),

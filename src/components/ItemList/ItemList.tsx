@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 
+import type { Item } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 import { ItemRow } from '../Items/ItemRow';
@@ -41,11 +42,17 @@ export function ItemList({
   emptyMessage,
   onScroll,
 }: Props): ReactNode {
-  const { setItemPacked } = useActions();
+  const { setItemPacked, setItemsPacked } = useActions();
   const { toggleSelected } = useListActions();
   const { openEditor } = useItemEditor(roomId);
   const selectedIds = useListState((state) => state.selectedIds);
   const showsRooms = roomId === undefined;
+  const hidePacked = useListState((state) => state.filters.hidePacked);
+
+  /** With Hide packed, a ticked row leaves at once, so this uses the action that offers Undo. */
+  function changePacked(item: Item, packed: boolean): Promise<boolean> {
+    return hidePacked ? setItemsPacked([item.id], packed) : setItemPacked(item, packed);
+  }
 
   return (
     <CardList
@@ -58,7 +65,7 @@ export function ItemList({
           itemId={itemId}
           showsRoom={showsRooms}
           isSelected={selectedIds?.has(itemId)}
-          onPackedChange={setItemPacked}
+          onPackedChange={changePacked}
           onEdit={openEditor}
           onSelect={toggleSelected}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemDetails, Priority } from '../../domain/types';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useTextWidth } from '../../hooks/useLayoutWidth';
 import { strings } from '../../locales/en';
 import { sizes } from '../../theme';
 import { CATEGORY_ICONS } from '../icons';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsSmallPhone } from '../../hooks/useTextWidth';
+import { useIsSmallPhone } from '../../hooks/useLayoutWidth';
 import { contentColumn, createStyleHook, sizes, spacing } from '../../theme';
 import { NoticeSnackbar } from '../Notices/NoticeSnackbar';
 import { useHasOverlay } from '../ui';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useIsSmallPhone } from '../../hooks/useTextWidth';
+import { useIsSmallPhone } from '../../hooks/useLayoutWidth';
 import { createStyleHook, radii } from '../../theme';
 import { Icon, Touchable, Typography, type IconName, type TouchableProps } from '../ui';
 

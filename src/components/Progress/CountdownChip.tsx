@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCountdown } from '../../domain/dates';
-import { useIsSmallPhone } from '../../hooks/useTextWidth';
+import { useIsSmallPhone } from '../../hooks/useLayoutWidth';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { Icon, Typography } from '../ui';
 

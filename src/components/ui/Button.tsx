@@ -6,7 +6,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 import { radii, sizes, spacing, useFillStyles, type ColorName } from '../../theme';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger';
+type ButtonVariant = 'primary' | 'secondary' | 'tonal' | 'danger';
 
 const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName; content: ColorName }> = {
   primary: { fill: 'accent', content: 'onAccent' },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { Typography } from './Typography';
-import { spacing, useColors } from '../../theme';
+import { artworkColors, spacing, useColors } from '../../theme';
 
 type Props = { label: string; hint: string; value: boolean; onChange: (value: boolean) => void };
 
@@ -28,7 +28,7 @@ export function SwitchField({ label, hint, value, onChange }: Props): ReactNode 
         <Switch
           value={value}
           trackColor={{ true: colors.accent, false: colors.outline }}
-          thumbColor={colors.surfaceMuted}
+          thumbColor={artworkColors.paper}
           ios_backgroundColor={colors.outline}
         />
       </View>

@@ -19,7 +19,9 @@ import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-export function BoxRow({ summary }: { summary: BoxSummary }): ReactNode {
+type Props = { summary: BoxSummary; onTick?: (boxId: string) => void };
+
+export function BoxRow({ summary, onTick }: Props): ReactNode {
   const { box } = summary;
   const { haptics } = useServices();
   const { updateBox } = useActions();
@@ -33,6 +35,7 @@ export function BoxRow({ summary }: { summary: BoxSummary }): ReactNode {
 
   function setArrived(arrived: boolean): void {
     haptics.playTick();
+    onTick?.(box.id);
     void updateBox(box.id, { arrived });
   }
 

@@ -25,6 +25,7 @@ import {
 import { countArrivedBoxes, summarizeBoxes } from '../../domain/boxes';
 import { exportMissingBoxes } from '../../domain/exportText';
 import { calculatePercent } from '../../domain/progress';
+import { useRetainedIds } from '../../hooks/useRetainedIds';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
 import { contentColumn, sizes, spacing } from '../../theme';
@@ -69,9 +70,10 @@ export function BoxesScreen(): ReactNode {
   const { shareText } = useActions();
   const summaries = summarizeBoxes(usePlan((plan) => plan));
   const [showsMissingOnly, setShowsMissingOnly] = useState(false);
-  const visibleSummaries = showsMissingOnly
-    ? summaries.filter(({ box }) => !box.arrived)
-    : summaries;
+  const { retainedIds, retainId } = useRetainedIds();
+  const visibleSummaries = summaries.filter(
+    ({ box }) => !showsMissingOnly || !box.arrived || retainedIds.has(box.id),
+  );
   const hasBoxes = summaries.length > 0;
 
   const header = (
@@ -109,7 +111,7 @@ export function BoxesScreen(): ReactNode {
         getKey={({ box }) => box.id}
         renderRow={(summary) => (
           <>
-            <BoxRow summary={summary} />
+            <BoxRow summary={summary} onTick={showsMissingOnly ? retainId : undefined} />
             {showsMissingOnly && summary.items.length > 0 && (
               <Typography variant="secondary" style={styles.contents}>
                 {summary.items.map(strings.items.nameWithQuantity).join(', ')}

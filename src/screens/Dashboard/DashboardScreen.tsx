@@ -19,7 +19,7 @@ import {
   useOpenOverlay,
   useScrollPadding,
 } from '../../components/ui';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useTextWidth } from '../../hooks/useLayoutWidth';
 import { strings } from '../../locales/en';
 import { useDaysLeft, usePlan } from '../../store/hooks';
 import { sizes } from '../../theme';

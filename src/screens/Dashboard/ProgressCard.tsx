@@ -6,7 +6,7 @@ import { BOX_ICON } from '../../components/icons';
 import { TapeStrip } from '../../components/Illustrations/TapeStrip';
 import { Button, Card, Icon, ProgressRing, Typography } from '../../components/ui';
 import { calculateDailyPace, calculatePercent, isComplete } from '../../domain/progress';
-import { useTextWidth } from '../../hooks/useTextWidth';
+import { useTextWidth } from '../../hooks/useLayoutWidth';
 import { strings } from '../../locales/en';
 import { useDaysLeft, useProgress } from '../../store/hooks';
 import { sizes, spacing, useColors } from '../../theme';

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRetainedIds } from './useRetainedIds';
 import { ItemEditorSheet } from '../../components/ItemEditor/ItemEditorSheet';
 import { ItemRow } from '../../components/Items/ItemRow';
 import { BackButton } from '../../components/Layout/BackButton';
@@ -21,6 +20,7 @@ import { exportRemainingItems } from '../../domain/exportText';
 import { countRemaining } from '../../domain/progress';
 import type { Item } from '../../domain/types';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useRetainedIds } from '../../hooks/useRetainedIds';
 import { strings } from '../../locales/en';
 import { useActions, useDaysLeft, useItemIds, usePlan, useProgress } from '../../store/hooks';
 import { selectPackingOrder } from '../../store/selectors';
@@ -83,7 +83,7 @@ function NothingLeftMessage(): ReactNode {
 export function PackingDayScreen(): ReactNode {
   const { packItemWithUndo, setItemPacked, clearNotice } = useActions();
   const openOverlay = useOpenOverlay();
-  const { retainedIds, retainItem } = useRetainedIds();
+  const { retainedIds, retainId } = useRetainedIds();
   const visibleIds = useItemIds((plan) =>
     selectPackingOrder(plan)
       .filter((item) => !item.packed || retainedIds.has(item.id))
@@ -92,7 +92,7 @@ export function PackingDayScreen(): ReactNode {
 
   function handlePackedChange(item: Item, packed: boolean): void {
     if (packed) {
-      retainItem(item.id);
+      retainId(item.id);
       void packItemWithUndo(item);
     } else {
       clearNotice();

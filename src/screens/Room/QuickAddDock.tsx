@@ -10,6 +10,8 @@ import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 
+const MAX_PLACEHOLDER_NAME_LENGTH = 13;
+
 type Props = {
   room: Room;
   /** A hidden dock stays mounted, which keeps its draft. */
@@ -18,7 +20,7 @@ type Props = {
 };
 
 export function QuickAddDock({ room, isHidden, onAdded }: Props): ReactNode {
-  const { addItems } = useActions();
+  const { addItem } = useActions();
   const { openEditor, reportIfHidden } = useItemEditor(room.id);
   const move = usePlan((plan) => plan.move);
   const [text, setText] = useState('');
@@ -29,7 +31,7 @@ export function QuickAddDock({ room, isHidden, onAdded }: Props): ReactNode {
     setErrorMessage(undefined);
   }
 
-  async function addItem(input: string): Promise<void> {
+  async function submitText(input: string): Promise<void> {
     if (input.trim() === '') return;
     const message = validateQuickAdd(input);
     setErrorMessage(message);
@@ -37,8 +39,8 @@ export function QuickAddDock({ room, isHidden, onAdded }: Props): ReactNode {
 
     // The field clears before the write, so that the next item can be typed at once.
     setText('');
-    const itemId = (await addItems([{ ...parseQuickAdd(input, move), roomId: room.id }]))?.[0];
-    if (itemId === undefined) {
+    const itemId = await addItem({ ...parseQuickAdd(input, move), roomId: room.id });
+    if (itemId === null) {
       setText((laterText) => `${input} ${laterText}`.trim());
       return;
     }
@@ -59,9 +61,12 @@ export function QuickAddDock({ room, isHidden, onAdded }: Props): ReactNode {
       <DockPill style={styles.pill}>
         <ThemedInput
           label={strings.rooms.quickAdd(room.name)}
+          placeholder={strings.rooms.quickAdd(
+            room.name.length > MAX_PLACEHOLDER_NAME_LENGTH ? strings.rooms.thisRoom : room.name,
+          )}
           value={text}
           onChangeText={changeText}
-          onSubmitEditing={(event) => addItem(event.nativeEvent.text)}
+          onSubmitEditing={(event) => submitText(event.nativeEvent.text)}
           submitBehavior={text.trim() === '' ? 'blurAndSubmit' : 'submit'}
           returnKeyType="done"
           numberOfLines={1}

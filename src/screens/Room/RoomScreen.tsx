@@ -59,7 +59,11 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
             </>
           }
         >
-          {!openBox && <StartBoxButton room={room} isCompact={isHeadingHidden} />}
+          <StartBoxButton
+            room={room}
+            hasOpenBox={openBox !== undefined}
+            isCompact={isHeadingHidden}
+          />
           <RoomMenuButton room={room} itemCount={itemCount} />
         </TitleBar>
       )}

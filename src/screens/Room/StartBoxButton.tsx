@@ -10,20 +10,23 @@ import { strings } from '../../locales/en';
 import { useActions } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-export function StartBoxButton({ room, isCompact }: { room: Room; isCompact: boolean }): ReactNode {
+type Props = { room: Room; hasOpenBox: boolean; isCompact: boolean };
+
+/** Starting a box closes the room's open one. */
+export function StartBoxButton({ room, hasOpenBox, isCompact }: Props): ReactNode {
+  const label = hasOpenBox ? strings.boxes.next : strings.boxes.start;
   const { startBox } = useActions();
   const openOverlay = useOpenOverlay();
   const startAndShowBox = useExclusiveHandler(async () => {
     const boxId = await startBox(room.id);
     if (boxId !== null) openOverlay(<NewBoxSheet boxId={boxId} roomName={room.name} />);
   });
-  if (isCompact)
-    return <IconButton icon={BOX_ICON} label={strings.boxes.start} onPress={startAndShowBox} />;
+  if (isCompact) return <IconButton icon={BOX_ICON} label={label} onPress={startAndShowBox} />;
   return (
     <TextButton
       variant="label"
       icon={BOX_ICON}
-      label={strings.boxes.start}
+      label={label}
       onPress={startAndShowBox}
       style={styles.button}
     />

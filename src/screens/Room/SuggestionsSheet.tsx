@@ -28,7 +28,7 @@ const TEMPLATE_OPTIONS = SUGGESTION_TEMPLATES.map(({ roomName }) => ({
 }));
 
 export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
-  const { addItems } = useActions();
+  const { importRooms } = useActions();
   const { closeOverlay } = useOverlay();
   // The plan as it was on opening, so that rows do not become duplicates during the save.
   const [{ move, items }] = useState(usePlan((plan) => plan));
@@ -50,7 +50,7 @@ export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
   });
   const drafts = suggestions
     .filter(({ isSelected }) => isSelected)
-    .map(({ item }) => ({ ...item, roomId: room.id }));
+    .map(({ item }) => ({ ...item, packed: false }));
   const hasSelection = drafts.length > 0;
 
   function toggleAll(): void {
@@ -58,7 +58,7 @@ export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
   }
 
   const addSelectedItems = useExclusiveHandler(async () => {
-    if (await addItems(drafts)) closeOverlay();
+    if (await importRooms([{ roomName: room.name, items: drafts }])) closeOverlay();
   });
 
   return (

@@ -1,4 +1,4 @@
-import { PACKING_DAY_UNDO_TIMEOUT_MS } from '../../constants/timeouts';
+import { TICK_UNDO_TIMEOUT_MS } from '../../constants/timeouts';
 import { findOpenBox } from '../../domain/boxes';
 import { findById } from '../../domain/collections';
 import * as edits from '../../domain/edits/items';
@@ -9,8 +9,8 @@ import type { UndoOffer } from '../writer';
 import type { ActionContext } from './ActionContext';
 
 export type ItemActions = {
-  /** Resolves to the ids of the new items, or to null when they were not saved. */
-  addItems: (drafts: ItemDraft[]) => Promise<string[] | null>;
+  /** Resolves to the id of the new item, or to null when it was not saved. */
+  addItem: (draft: ItemDraft) => Promise<string | null>;
   saveItem: (itemId: string, changes: edits.ItemChanges, boxId: string | null) => Promise<boolean>;
   setItemPacked: (item: Item, packed: boolean) => Promise<boolean>;
   /** Packs an item and offers the short Undo of Packing Day Mode. */
@@ -47,11 +47,9 @@ export function createItemActions({
   }
 
   return {
-    async addItems(drafts) {
-      const context = getRowContext();
-      const items = drafts.map((draft) => createItem(draft, context));
-      const isSaved = await savePlan((plan) => edits.addItems(plan, items));
-      return isSaved ? items.map((item) => item.id) : null;
+    async addItem(draft) {
+      const item = createItem(draft, getRowContext());
+      return (await savePlan((plan) => edits.addItems(plan, [item]))) ? item.id : null;
     },
 
     saveItem(itemId, changes, boxId) {
@@ -76,7 +74,7 @@ export function createItemActions({
     packItemWithUndo(item) {
       const box = findOpenBox(getPlan().boxes, item.roomId);
       const message = box ? notices.packedInBox(item.name, box.number) : notices.packed(item.name);
-      return savePacked([item.id], true, { message, timeoutMs: PACKING_DAY_UNDO_TIMEOUT_MS });
+      return savePacked([item.id], true, { message, timeoutMs: TICK_UNDO_TIMEOUT_MS });
     },
 
     setItemsPacked(itemIds, packed) {
