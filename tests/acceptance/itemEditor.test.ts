@@ -88,6 +88,12 @@ test('a failed save keeps the form open with its text', async () => {
   expect(screen.getByLabelText('Item name')).toHaveDisplayValue('Whisk');
 });
 
+test('opening the editor dismisses an earlier snackbar', async () => {
+  await launchInEditor();
+  await pressButton('Delete item', 'Delete', 'Edit Plates');
+  expectNoText('Kettle deleted');
+});
+
 describe('dismissing', () => {
   test('an unchanged form closes at once', async () => {
     await launchInEditor();

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,6 +18,11 @@ export function NoticeHost(): ReactNode {
   const completion = useAppState((state) => state.completion);
   const { clearNotice } = useActions();
   const timeoutMs = useAccessibleTimeout(notice?.timeoutMs ?? NOTICE_TIMEOUT_MS);
+
+  // An earlier notice would put its Undo button over the Cancel button of a tall sheet.
+  useLayoutEffect(() => {
+    if (hasOverlay) clearNotice();
+  }, [hasOverlay, clearNotice]);
 
   useEffect(() => {
     if (!notice) return;
