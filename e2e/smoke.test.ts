@@ -103,3 +103,10 @@ test('a quick-added item scrolls into view in a long list', async () => {
   await app.submitField(/^Add to/, 'Pasta maker');
   await app.waitUntilUncovered(app.getControl('Edit Pasta maker'));
 });
+
+test('a covered list keeps its mounted rows bounded', async () => {
+  await openPreview('items=500');
+  await app.pressControls('All items', 'Dashboard', 'Boxes');
+  await app.waitForText('Choose a room');
+  assert.ok((await app.page.locator('[aria-label^="Edit "]').count()) < 40);
+});

@@ -35,6 +35,12 @@
       input {
         text-overflow: ellipsis;
       }
+      /* On a phone, a covered screen keeps its layout. With display: none, its list would measure
+         every row as 0 high and mount all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
