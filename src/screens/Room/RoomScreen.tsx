@@ -24,6 +24,8 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../store/hooks';
 import { selectProgress } from '../../store/selectors';
 
+const SCROLL_CORRECTION_DELAY_MS = 150;
+
 function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
   const openOverlay = useOpenOverlay();
   return (
@@ -45,6 +47,18 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
   const openBox = usePlan((plan) => findOpenBox(plan.boxes, room.id));
   const isSelecting = useListState((state) => state.selectedIds !== null);
   const [isHeadingHidden, setIsHeadingHidden] = useState(false);
+
+  /**
+   * From far away, FlashList's `scrollToEnd` renders several screens of rows. Jumping to the
+   * estimated end renders one, and the second call corrects for the measured row heights.
+   */
+  function scrollToNewItem(): void {
+    list.current?.scrollToOffset({
+      offset: list.current.getChildContainerDimensions().height,
+      animated: false,
+    });
+    setTimeout(() => list.current?.scrollToEnd({ animated: false }), SCROLL_CORRECTION_DELAY_MS);
+  }
 
   return (
     <Screen avoidsKeyboard>
@@ -78,11 +92,7 @@ function RoomDetail({ room }: { room: Room }): ReactNode {
         emptyMessage={<EmptyRoomMessage room={room} />}
       />
       {isSelecting && <SelectionDock visibleIds={visibleIds} />}
-      <QuickAddDock
-        room={room}
-        isHidden={isSelecting}
-        onAdded={() => list.current?.scrollToEnd({ animated: false })}
-      />
+      <QuickAddDock room={room} isHidden={isSelecting} onAdded={scrollToNewItem} />
     </Screen>
   );
 }
