@@ -17,3 +17,18 @@ test('a transaction whose ROLLBACK failed is never committed by a later one', as
     { theme: 'SYSTEM', onboardingSeen: 1 },
   ]);
 });
+
+test('a ROLLBACK that fails once still discards the transaction', async () => {
+  const database = await createSeededDatabase(null);
+  const { connection } = database;
+  const failingStatements = new Set(['COMMIT', 'ROLLBACK']);
+  database.setInterceptor((sql) => {
+    if (failingStatements.delete(sql)) throw new Error('disk I/O error');
+  });
+
+  const transaction = runTransaction(connection, () =>
+    connection.execAsync("UPDATE settings SET theme = 'DARK'"),
+  );
+  await expect(transaction).rejects.toThrow('disk I/O error');
+  expect(database.query('SELECT theme FROM settings')).toEqual([{ theme: 'SYSTEM' }]);
+});

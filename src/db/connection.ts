@@ -13,6 +13,17 @@ export type DatabaseDriver = {
 };
 
 /**
+ * Retries once, because a transaction that stays open fails the next write. Both attempts fail
+ * harmlessly when SQLite has already rolled back, as it may on a full disk.
+ */
+async function rollBackTransaction(connection: SqlConnection): Promise<void> {
+  await connection
+    .execAsync('ROLLBACK')
+    .catch(() => connection.execAsync('ROLLBACK'))
+    .catch(() => undefined);
+}
+
+/**
  * Runs `task` atomically. Callers must not overlap transactions on one connection.
  *
  * Unlike expo-sqlite's `withTransactionAsync`, this also rolls back when BEGIN fails, which ends a
@@ -27,8 +38,7 @@ export async function runTransaction(
     await task();
     await connection.execAsync('COMMIT');
   } catch (error) {
-    // ROLLBACK fails when SQLite has already rolled back, as it does on a full disk.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await rollBackTransaction(connection);
     throw error;
   }
 }
