@@ -68,6 +68,7 @@ export const EDGE_JOURNEYS: Journey[] = [
       await captureScreen('past-date', 'Back', 'Settings');
     },
   },
+  defineState('room-limit', 'items=100&rooms=100', 'Add room', 'Add'),
   defineState('fault-write', 'items=40&fault=write', /^Kitchen,/, 'Wine glasses'),
   defineState(
     'fault-write-full',

@@ -127,7 +127,10 @@ export const MAIN_JOURNEYS: Journey[] = [
       await captureScreen('list', 'Back', /^Boxes/, 'Box 2 arrived', 'Box 3 arrived');
       await captureScreen('sheet', /^Box 1,/);
       await captureScreen('delete', 'Delete box');
-      await captureScreen('missing', 'Cancel', 'Cancel', 'Missing');
+      await app.pressControls('Cancel');
+      await app.fillField('Label', 'Everything for the first night in the house');
+      await captureScreen('label-error', 'Save');
+      await captureScreen('missing', 'Cancel', 'Discard', 'Missing');
       await app.pressControls('All', ...[1, 4, 5, 6, 7].map((number) => `Box ${number} arrived`));
       await captureScreen('all-arrived', 'Missing');
     },
