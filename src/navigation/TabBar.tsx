@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { TabRoutes } from './routes';
 import { useListState } from '../components/ItemList/ListStateProvider';
@@ -9,6 +8,7 @@ import { Dock, DockPill } from '../components/Layout/Dock';
 import { DockButton } from '../components/Layout/DockButton';
 import { useAddRoom } from '../components/Rooms/useAddRoom';
 import { IconButton, type IconName } from '../components/ui';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { strings } from '../locales/en';
 import { usePlan } from '../store/hooks';
 
@@ -44,7 +44,7 @@ function AddItemButton(): ReactNode {
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const isSelecting = useListState((listState) => listState.selectedIds !== null);
   const activeName = state.routes[state.index]?.name;
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   // In both cases All items shows a dock of its own.
   if (isSelecting || (isKeyboardVisible && activeName === 'AllItems')) return null;
 

@@ -55,3 +55,7 @@ export const artworkColors = {
   ink: '#0F1A22',
   leaf: '#4C9A76',
 };
+
+export function getFloatingShadow(colors: Colors): string {
+  return `0 6px 18px ${colors.shadow}`;
+}

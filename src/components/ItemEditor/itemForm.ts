@@ -1,7 +1,7 @@
 import type { ItemDraft } from '../../domain/rows';
 import { sanitizeName, sanitizeNote } from '../../domain/text';
 import type { Category, Priority } from '../../domain/types';
-import { NO_BOX_VALUE } from '../Items/itemOptions';
+import { NO_BOX_VALUE, toBoxId } from '../Items/itemOptions';
 
 export type ItemFormValues = {
   name: string;
@@ -34,6 +34,6 @@ export function toItemDraft(values: ItemFormValues): ItemDraft & { boxId: string
     name: sanitizeName(values.name),
     quantity: Number(values.quantity),
     note: sanitizeNote(values.note),
-    boxId: values.boxId === NO_BOX_VALUE ? null : values.boxId,
+    boxId: toBoxId(values.boxId),
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { toggleMember } from '../../domain/collections';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { usePlan } from '../../store/hooks';
 import { sizes, spacing } from '../../theme';
 import { CATEGORY_OPTIONS, PRIORITY_OPTIONS } from '../Items/itemOptions';
@@ -48,7 +48,7 @@ function RoomChips(): ReactNode {
 
 export function FilterChips({ showsRooms }: { showsRooms: boolean }): ReactNode {
   const hasQuery = useListState((state) => state.filters.query !== '');
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   // The space above the keyboard belongs to the search results. Selected chips still apply.
   if (hasQuery && isKeyboardVisible) return null;
   return (

@@ -8,8 +8,8 @@ import {
   CATEGORY_OPTIONS,
   getBoxOptions,
   getRoomOptions,
-  NO_BOX_VALUE,
   PRIORITY_OPTIONS,
+  toBoxId,
   type ItemOption,
 } from '../Items/itemOptions';
 import { Dock, DockPill } from '../Layout/Dock';
@@ -63,8 +63,8 @@ export function SelectionDock({ visibleIds }: { visibleIds: string[] }): ReactNo
       updateItems(itemIds, { priority }),
     );
   const chooseBox = (): void =>
-    chooseValue(labels.setBox, getBoxOptions(boxes, rooms), (boxId) =>
-      setItemsBox(itemIds, boxId === NO_BOX_VALUE ? null : boxId),
+    chooseValue(labels.setBox, getBoxOptions(boxes, rooms), (value) =>
+      setItemsBox(itemIds, toBoxId(value)),
     );
   const confirmDelete = (): void =>
     openOverlay(

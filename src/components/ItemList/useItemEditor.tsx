@@ -33,11 +33,9 @@ export function useItemEditor(listRoomId?: string): ItemEditorControls {
   }
 
   function openEditor(item: InitialItem, onSaved?: () => void): void {
-    const previousNotice = store.getState().notice;
     const handleSaved = (itemId: string): void => {
-      // If the save offered Undo, the report must keep that button.
-      const { notice } = store.getState();
-      reportIfHidden(itemId, notice === previousNotice ? undefined : notice?.onUndo);
+      // Opening the editor cleared earlier notices, so an Undo here belongs to this save.
+      reportIfHidden(itemId, store.getState().notice?.onUndo);
       onSaved?.();
     };
     openOverlay(<ItemEditorSheet item={item} onSaved={handleSaved} />);

@@ -16,6 +16,10 @@ export type ItemOption<Value> = SelectOption<Value> & { icon: IconName };
 /** Stands for a null `boxId`, because a picker's values are strings. */
 export const NO_BOX_VALUE = '';
 
+export function toBoxId(optionValue: string): string | null {
+  return optionValue === NO_BOX_VALUE ? null : optionValue;
+}
+
 const PRIORITY_ICONS: Record<Priority, IconName> = {
   HIGH: 'chevron-double-up',
   MEDIUM: 'equal',

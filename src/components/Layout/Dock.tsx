@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsSmallPhone } from '../../hooks/useLayoutWidth';
-import { contentColumn, createStyleHook, sizes, spacing } from '../../theme';
+import { contentColumn, createStyleHook, getFloatingShadow, sizes, spacing } from '../../theme';
 import { NoticeSnackbar } from '../Notices/NoticeSnackbar';
 import { useHasOverlay } from '../ui';
 
@@ -70,6 +70,6 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 1,
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surface,
-    boxShadow: `0 6px 18px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

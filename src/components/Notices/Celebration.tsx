@@ -13,7 +13,14 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../locales/en';
 import { useServices } from '../../services/ServicesContext';
 import { useActions } from '../../store/hooks';
-import { createStyleHook, FADE_CONFIG, FADE_DURATION_MS, radii, spacing } from '../../theme';
+import {
+  createStyleHook,
+  getFloatingShadow,
+  FADE_CONFIG,
+  FADE_DURATION_MS,
+  radii,
+  spacing,
+} from '../../theme';
 import { Icon, Typography } from '../ui';
 import { Confetti } from './Confetti';
 
@@ -73,7 +80,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.sheet,
     backgroundColor: colors.success,
-    boxShadow: `0 6px 18px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
   message: { flexShrink: 1 },
 }));

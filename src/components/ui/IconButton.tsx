@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { createStyleHook, radii, sizes } from '../../theme';
+import { createStyleHook, getFloatingShadow, radii, sizes } from '../../theme';
 
 type Props = Omit<TouchableProps, 'style'> & {
   label: string;
@@ -43,6 +43,6 @@ const useStyles = createStyleHook((colors) => ({
     width: sizes.dock,
     height: sizes.dock,
     backgroundColor: colors.accent,
-    boxShadow: `0 6px 18px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
 }));

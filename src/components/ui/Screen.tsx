@@ -6,9 +6,10 @@ import {
   type ScrollViewProps,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { createStyleHook, sizes, spacing } from '../../theme';
 
 const DOCK_CLEARANCE = sizes.dock + spacing.xl;
@@ -40,7 +41,7 @@ export function Screen({ avoidsKeyboard = false, children }: Props): ReactNode {
 export function useScrollPadding(gutter: number = sizes.gutter): ViewStyle {
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return {
     paddingHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) + gutter,
     paddingBottom: insets.bottom + DOCK_CLEARANCE + (isKeyboardVisible ? 0 : SNACKBAR_CLEARANCE),

@@ -4,7 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { TextButton } from './TextButton';
 import { Typography } from './Typography';
-import { createStyleHook, FADE_DURATION_MS, radii, spacing } from '../../theme';
+import { createStyleHook, getFloatingShadow, FADE_DURATION_MS, radii, spacing } from '../../theme';
 
 type Props = { message: string; detail?: string; actionLabel: string; onAction: () => void };
 
@@ -37,7 +37,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: spacing.lg,
     borderRadius: radii.sheet,
     backgroundColor: colors.text,
-    boxShadow: `0 6px 18px ${colors.shadow}`,
+    boxShadow: getFloatingShadow(colors),
   },
   text: { flex: 1, paddingVertical: spacing.sm },
 }));

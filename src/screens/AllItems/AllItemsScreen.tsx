@@ -1,7 +1,6 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SearchTitleBar } from './SearchTitleBar';
 import { ImportSheet } from '../../components/Import/ImportSheet';
@@ -22,6 +21,7 @@ import {
   useOpenOverlay,
   type MenuOption,
 } from '../../components/ui';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { strings } from '../../locales/en';
 import { usePlan } from '../../store/hooks';
 
@@ -73,7 +73,7 @@ export function AllItemsScreen(): ReactNode {
   const isSelecting = useListState((state) => state.selectedIds !== null);
   const { resetList } = useListActions();
   const [isSearching, setIsSearching] = useState(false);
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   useScrollToTop(list);
 
   useEffect(
