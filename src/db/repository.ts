@@ -1,37 +1,21 @@
 import { runTransaction, type SqlConnection } from './connection';
-import { readRows, writeRows } from './tableRows';
-import { BOXES_TABLE, ITEMS_TABLE, MILESTONES_TABLE, MOVES_TABLE, ROOMS_TABLE } from './tables';
-import type { AppData, Plan, Settings, ThemeSetting } from '../domain/types';
-
-type SettingsRow = { theme: ThemeSetting; onboardingSeen: number; setupComplete: number };
-
-async function readSettings(connection: SqlConnection): Promise<Settings> {
-  const [row] = await connection.getAllAsync<SettingsRow>('SELECT * FROM settings');
-  if (!row) throw new Error('Table "settings" has no row');
-  return {
-    theme: row.theme,
-    onboardingSeen: row.onboardingSeen === 1,
-    setupComplete: row.setupComplete === 1,
-  };
-}
+import { readTables } from './readTables';
+import {
+  BOXES_TABLE,
+  ITEMS_TABLE,
+  MILESTONES_TABLE,
+  MOVES_TABLE,
+  ROOMS_TABLE,
+  SETTINGS_TABLE,
+} from './tables';
+import { writeRows } from './writeRows';
+import type { AppData, Plan, Settings } from '../domain/types';
 
 async function writeSettings(connection: SqlConnection, settings: Settings): Promise<void> {
   await connection.runAsync(
     'UPDATE settings SET theme = ?, onboardingSeen = ?, setupComplete = ?',
     [settings.theme, Number(settings.onboardingSeen), Number(settings.setupComplete)],
   );
-}
-
-async function readPlan(connection: SqlConnection): Promise<Plan | null> {
-  const [move] = await readRows(connection, MOVES_TABLE);
-  if (!move) return null;
-  return {
-    move,
-    rooms: await readRows(connection, ROOMS_TABLE),
-    items: await readRows(connection, ITEMS_TABLE),
-    milestones: await readRows(connection, MILESTONES_TABLE),
-    boxes: await readRows(connection, BOXES_TABLE),
-  };
 }
 
 async function writePlan(
@@ -47,7 +31,20 @@ async function writePlan(
 }
 
 export async function loadAppData(connection: SqlConnection): Promise<AppData> {
-  return { settings: await readSettings(connection), plan: await readPlan(connection) };
+  const {
+    settings: [settings],
+    moves: [move],
+    ...planRows
+  } = await readTables(connection, {
+    settings: SETTINGS_TABLE,
+    moves: MOVES_TABLE,
+    rooms: ROOMS_TABLE,
+    items: ITEMS_TABLE,
+    milestones: MILESTONES_TABLE,
+    boxes: BOXES_TABLE,
+  });
+  if (!settings) throw new Error('Table "settings" has no row');
+  return { settings, plan: move ? { move, ...planRows } : null };
 }
 
 /** Writes the difference in one transaction. `before` must equal the stored data. */

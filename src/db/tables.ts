@@ -1,5 +1,5 @@
 import { getNameKey } from '../domain/text';
-import type { Box, Item, Milestone, Move, Room } from '../domain/types';
+import type { Box, Item, Milestone, Move, Room, Settings } from '../domain/types';
 
 export type Table<Row> = {
   name: string;
@@ -7,7 +7,16 @@ export type Table<Row> = {
   columns: Record<keyof Row, 'text' | 'integer' | 'boolean'>;
   /** Columns that exist only for a constraint. They are written and never read. */
   derivedColumns?: Record<string, (row: Row) => string>;
-  orderBy: keyof Row & string;
+  /** The fields, other than `id`, on which a UNIQUE constraint depends. */
+  uniqueFields: (keyof Row)[];
+  orderBy: string;
+};
+
+export const SETTINGS_TABLE: Table<Settings> = {
+  name: 'settings',
+  columns: { theme: 'text', onboardingSeen: 'boolean', setupComplete: 'boolean' },
+  uniqueFields: [],
+  orderBy: 'id',
 };
 
 export const MOVES_TABLE: Table<Move> = {
@@ -21,7 +30,8 @@ export const MOVES_TABLE: Table<Move> = {
     focusHeavyEarly: 'boolean',
     focusEssentialsLast: 'boolean',
   },
-  orderBy: 'createdAt',
+  uniqueFields: [],
+  orderBy: 'id',
 };
 
 export const ROOMS_TABLE: Table<Room> = {
@@ -34,6 +44,7 @@ export const ROOMS_TABLE: Table<Room> = {
     createdAt: 'text',
   },
   derivedColumns: { nameKey: (room) => getNameKey(room.name) },
+  uniqueFields: ['name', 'sortOrder'],
   orderBy: 'sortOrder',
 };
 
@@ -53,6 +64,7 @@ export const ITEMS_TABLE: Table<Item> = {
     sortOrder: 'integer',
     createdAt: 'text',
   },
+  uniqueFields: ['sortOrder'],
   orderBy: 'sortOrder',
 };
 
@@ -66,6 +78,7 @@ export const MILESTONES_TABLE: Table<Milestone> = {
     done: 'boolean',
     doneAt: 'text',
   },
+  uniqueFields: ['key', 'sortOrder'],
   orderBy: 'sortOrder',
 };
 
@@ -81,5 +94,6 @@ export const BOXES_TABLE: Table<Box> = {
     arrived: 'boolean',
     createdAt: 'text',
   },
+  uniqueFields: ['number', 'roomId', 'isOpen'],
   orderBy: 'number',
 };

@@ -52,16 +52,17 @@ function defineName(maxLength) {
   return trickyText.map((text) => truncateText(sanitizeName(text), maxLength)).filter(Boolean);
 }
 
-const item = tuple(
-  record({
-    name: defineName(60),
-    category: constantFrom(...CATEGORIES),
-    priority: constantFrom(...PRIORITIES),
-    quantity: integer({ min: 1, max: 999 }),
-    note: option(trickyText.map((text) => sanitizeNote(truncateText(text, 200)))),
-  }),
-  oneof(record({ packed: boolean() }), constant({ box: 1 })),
-).map(([details, packing]) => ({ ...details, ...packing }));
+export const itemDetails = record({
+  name: defineName(60),
+  category: constantFrom(...CATEGORIES),
+  priority: constantFrom(...PRIORITIES),
+  quantity: integer({ min: 1, max: 999 }),
+  note: option(trickyText.map((text) => sanitizeNote(truncateText(text, 200)))),
+});
+
+const item = tuple(itemDetails, oneof(record({ packed: boolean() }), constant({ box: 1 }))).map(
+  ([details, packing]) => ({ ...details, ...packing }),
+);
 
 const box = record({ label: option(defineName(30)), openFirst: boolean(), arrived: boolean() });
 
