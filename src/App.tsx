@@ -1,22 +1,21 @@
-import { Gabarito_800ExtraBold } from '@expo-google-fonts/gabarito/800ExtraBold';
-import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { NoticeHost } from './components/Notices/NoticeHost';
-import { ICON_FONT, OverlayProvider } from './components/ui';
+import { OverlayProvider } from './components/ui';
+import { useExclusiveHandler } from './hooks/useExclusiveHandler';
 import { useTodayRefresh } from './hooks/useTodayRefresh';
 import { RootNavigator } from './navigation/RootNavigator';
 import { RenderErrorScreen, StartupErrorScreen } from './screens/Recovery/RecoveryScreens';
-import { ServicesContext, useServices } from './services/ServicesContext';
+import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
+import type { StartupStore } from './startup/startupStore';
 import { ThemeProvider } from './startup/ThemeProvider';
-import { useStartup } from './startup/useStartup';
 import { AppStoreContext, useAppState } from './store/hooks';
-import { DISPLAY_FONT_FAMILY } from './theme';
 
 function LoadedApp(): ReactNode {
   const theme = useAppState((state) => state.settings.theme);
@@ -32,15 +31,12 @@ function LoadedApp(): ReactNode {
   );
 }
 
-function StartupGate(): ReactNode {
-  const { startup, retryStartup } = useStartup(useServices());
-  const [areFontsLoaded, fontError] = useFonts({
-    [DISPLAY_FONT_FAMILY]: Gabarito_800ExtraBold,
-    ...ICON_FONT,
-  });
+function StartupGate({ startupStore }: { startupStore: StartupStore }): ReactNode {
+  const { startup, loadApp } = useStore(startupStore);
+  const retryStartup = useExclusiveHandler(loadApp);
 
   // The splash screen is visible until a ThemeProvider mounts.
-  if (startup.status === 'loading' || (!areFontsLoaded && !fontError)) return null;
+  if (startup.status === 'loading') return null;
   if (startup.status === 'failed') {
     return (
       <ThemeProvider theme="SYSTEM">
@@ -57,13 +53,15 @@ function StartupGate(): ReactNode {
   );
 }
 
-export function App({ services }: { services: Services }): ReactNode {
+type Props = { services: Services; startupStore: StartupStore };
+
+export function App({ services, startupStore }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <StartupGate />
+            <StartupGate startupStore={startupStore} />
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -16,7 +16,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-/** The stored settings decide which routes exist, so Back cannot reach a wiped plan. */
+/**
+ * The stored settings decide which routes exist, so Back cannot reach a wiped plan. `getComponent`
+ * defers loading a screen's module until the screen opens.
+ */
 export function RootNavigator(): ReactNode {
   const { setupComplete, onboardingSeen } = useAppState((state) => state.settings);
   const { background } = useColors();
@@ -32,19 +35,21 @@ export function RootNavigator(): ReactNode {
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         {!setupComplete && !onboardingSeen && (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         )}
-        {!setupComplete && onboardingSeen && <Stack.Screen name="Quiz" component={QuizScreen} />}
+        {!setupComplete && onboardingSeen && (
+          <Stack.Screen name="Quiz" getComponent={() => QuizScreen} />
+        )}
         {setupComplete && (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Room" component={RoomScreen} />
-            <Stack.Screen name="PackingDay" component={PackingDayScreen} />
-            <Stack.Screen name="Boxes" component={BoxesScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            <Stack.Screen name="Room" getComponent={() => RoomScreen} />
+            <Stack.Screen name="PackingDay" getComponent={() => PackingDayScreen} />
+            <Stack.Screen name="Boxes" getComponent={() => BoxesScreen} />
             {/* The iOS back swipe would conflict with the swiper and discard the quiz answers. */}
             <Stack.Group screenOptions={{ gestureEnabled: false }}>
-              <Stack.Screen name="WelcomeGuide" component={WelcomeScreen} />
-              <Stack.Screen name="RetakeQuiz" component={QuizScreen} />
+              <Stack.Screen name="WelcomeGuide" getComponent={() => WelcomeScreen} />
+              <Stack.Screen name="RetakeQuiz" getComponent={() => QuizScreen} />
             </Stack.Group>
           </>
         )}

@@ -21,10 +21,10 @@ export function TabNavigator(): ReactNode {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}
       >
-        <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-        <Tabs.Screen name="AllItems" component={AllItemsScreen} />
-        <Tabs.Screen name="Timeline" component={TimelineScreen} />
-        <Tabs.Screen name="Settings" component={SettingsScreen} />
+        <Tabs.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+        <Tabs.Screen name="AllItems" getComponent={() => AllItemsScreen} />
+        <Tabs.Screen name="Timeline" getComponent={() => TimelineScreen} />
+        <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>
     </ListStateProvider>
   );

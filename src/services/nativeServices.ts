@@ -16,11 +16,15 @@ async function copyToClipboard(text: string): Promise<void> {
   if (!isCopied) throw new Error('setStringAsync returned false');
 }
 
+/** A library call is wrapped in a function so that its module loads on first use. */
 export const nativeServices: Services = {
   database: createSqliteDriver('lastbox.db'),
-  createId: randomUUID,
+  createId: () => randomUUID(),
   files: nativeFiles,
-  sharing: { isAvailableAsync, shareAsync },
+  sharing: {
+    isAvailableAsync: () => isAvailableAsync(),
+    shareAsync: (uri, options) => shareAsync(uri, options),
+  },
   copyToClipboard,
   haptics: nativeHaptics,
   addBackListener: (listener) => BackHandler.addEventListener('hardwareBackPress', listener),

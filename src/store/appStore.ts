@@ -26,12 +26,7 @@ export type Actions = BoxActions &
   ShareActions &
   TransientActions;
 
-export type AppStore = {
-  store: StateStore;
-  actions: Actions;
-  /** Closes the connection after the queued writes. */
-  closeDatabase: () => Promise<void>;
-};
+export type AppStore = { store: StateStore; actions: Actions };
 
 export function createAppStore(database: OpenDatabase, services: StoreServices): AppStore {
   const store = createStore<AppState>(() => ({
@@ -60,9 +55,5 @@ export function createAppStore(database: OpenDatabase, services: StoreServices):
     clearNotice: () => store.setState({ notice: null }),
     clearCompletion: () => store.setState({ completion: null }),
   };
-  return {
-    store,
-    actions,
-    closeDatabase: () => queue.enqueueTask((connection) => connection.closeAsync()),
-  };
+  return { store, actions };
 }

@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './fonts';
 export * from './metrics';
 export * from './motion';
 export * from './ThemeContext';

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-export const DISPLAY_FONT_FAMILY = 'Gabarito_800ExtraBold';
+import { DISPLAY_FONT_FAMILY } from './fonts';
+
 const MAX_DISPLAY_FONT_SCALE = 1.3;
 export const MAX_BODY_FONT_SCALE = 2;
 

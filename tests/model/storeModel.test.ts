@@ -151,8 +151,8 @@ async function undoEarlierAction(harness) {
 }
 
 async function restartStore(harness) {
-  await harness.app.closeDatabase();
   await drainQueue(harness);
+  await harness.database.connection.closeAsync();
   harness.statementsUntilFailure = -1;
   harness.app = createAppStore(await openDatabase(harness.database), harness.services);
   await verifyInvariants(harness);

@@ -6,6 +6,7 @@ import { createSeededDatabase } from './seededDatabase';
 import { App } from '../../src/App';
 import { loadAppData } from '../../src/db/repository';
 import { nativeServices } from '../../src/services/nativeServices';
+import { createStartupStore } from '../../src/startup/startupStore';
 
 function createTestServices(database) {
   return {
@@ -31,7 +32,7 @@ function createTestServices(database) {
 export async function mountApp(database, serviceOverrides = {}) {
   const services = { ...createTestServices(database), ...serviceOverrides };
   async function renderApp() {
-    await render(<App services={services} />);
+    await render(<App services={services} startupStore={createStartupStore(services)} />);
     await advanceTime();
   }
   await renderApp();
@@ -52,6 +53,7 @@ export async function mountApp(database, serviceOverrides = {}) {
     async restartApp() {
       await screen.unmount();
       await advanceTime();
+      await database.connection.closeAsync();
       await renderApp();
     },
   };

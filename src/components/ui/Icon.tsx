@@ -6,12 +6,10 @@ import { useTextColorStyles, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
-export const ICON_FONT = MaterialCommunityIcons.font;
-
 type Props = { name: IconName; size?: number; color?: ColorName };
 
 /**
- * Decorative: the surrounding control provides the label. Start-up loads `ICON_FONT`, so this
+ * Decorative: the surrounding control provides the label. Start-up loads the icon font, so this
  * renders the glyph directly, without the two stateful wrappers of the library's component.
  */
 export function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {

@@ -1,33 +1,39 @@
-export * from './ActionRow';
-export * from './Badge';
-export * from './Button';
-export * from './Card';
-export * from './CardList';
-export * from './Checkbox';
-export * from './Chip';
-export * from './ControlledTextField';
-export * from './EmptyMessage';
-export * from './ErrorMessage';
-export * from './FormFooter';
-export * from './FormScrollView';
-export * from './Icon';
-export * from './IconButton';
-export * from './joinLabels';
-export * from './overlay/DeleteDialog';
-export * from './overlay/Dialog';
-export * from './overlay/MenuSheet';
-export * from './overlay/OverlayProvider';
-export * from './overlay/Sheet';
-export * from './overlay/useDiscardGuard';
-export * from './ProgressRing';
-export * from './Screen';
-export * from './SelectField';
-export * from './Snackbar';
-export * from './SwitchField';
-export * from './Tag';
-export * from './TextButton';
-export * from './TextField';
-export * from './ThemedInput';
-export * from './TitleBar';
-export * from './Touchable';
-export * from './Typography';
+// Exports are named so that a module loads on first use. `export *` would load all of them at once.
+export { ActionRow, ValueRow } from './ActionRow';
+export { Badge, type BadgeTone } from './Badge';
+export { Button } from './Button';
+export { Card, RowCard, Separator } from './Card';
+export { CardList, NO_SCROLL_ANCHORING } from './CardList';
+export { Checkbox, CheckIndicator } from './Checkbox';
+export { Chip, ChipGroup } from './Chip';
+export { ControlledTextField } from './ControlledTextField';
+export { EmptyMessage } from './EmptyMessage';
+export { ErrorMessage } from './ErrorMessage';
+export { FormFooter } from './FormFooter';
+export { FormScrollView, useRevealField } from './FormScrollView';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { joinLabels } from './joinLabels';
+export { DeleteDialog } from './overlay/DeleteDialog';
+export { ConfirmDialog, Dialog } from './overlay/Dialog';
+export { MenuSheet, type MenuOption } from './overlay/MenuSheet';
+export {
+  OverlayProvider,
+  useHasOverlay,
+  useOpenOverlay,
+  useOverlay,
+} from './overlay/OverlayProvider';
+export { Sheet, SHEET_GUTTER } from './overlay/Sheet';
+export { useDiscardGuard } from './overlay/useDiscardGuard';
+export { ProgressRing } from './ProgressRing';
+export { Screen, ScreenScrollView, useScrollPadding } from './Screen';
+export { SelectField, type SelectOption } from './SelectField';
+export { Snackbar } from './Snackbar';
+export { SwitchField } from './SwitchField';
+export { Tag, TagGroup } from './Tag';
+export { TextButton } from './TextButton';
+export { TextField } from './TextField';
+export { ThemedInput } from './ThemedInput';
+export { SectionTitle, TitleBar } from './TitleBar';
+export { Touchable, type TouchableProps } from './Touchable';
+export { Typography } from './Typography';
