@@ -1,4 +1,7 @@
+import type { ImportRow } from './import/types';
 import { findPresetTemplate } from './rows';
+import { getTemplateItemDetails } from './seeding';
+import type { FocusAreas } from './types';
 import {
   FORGOTTEN_ITEMS_TEMPLATE,
   ROOM_TEMPLATES,
@@ -24,4 +27,14 @@ const ROOM_NAME_PATTERNS: [presetName: string, pattern: RegExp][] = [
 export function findSimilarTemplate(roomName: string): SeedTemplate | undefined {
   const match = ROOM_NAME_PATTERNS.find(([, pattern]) => pattern.test(roomName));
   return match && findPresetTemplate(match[0]);
+}
+
+/** Returns the items of `template` in the form of an imported list, so that both share a preview. */
+export function createSuggestedRows(template: SeedTemplate, focusAreas: FocusAreas): ImportRow[] {
+  return template.items.map((templateItem, index) => ({
+    lineNumber: index + 1,
+    item: { ...getTemplateItemDetails(templateItem, focusAreas), packed: false },
+    warnings: [],
+    isValid: true,
+  }));
 }

@@ -22,7 +22,6 @@ export function ImportPreviewSheet({ list, plan, roomName, onImported }: Props):
   const { closeOverlay } = useOverlay();
   const { fallbackRoomName } = strings.import;
   const [defaultRoomName, setDefaultRoomName] = useState(roomName ?? fallbackRoomName);
-  const [isRoomPickerExpanded, setIsRoomPickerExpanded] = useState(false);
   const [choices, setChoices] = useState<RowChoices>(new Map());
 
   const groups = buildPreview(list.groups, plan, defaultRoomName);
@@ -74,8 +73,6 @@ export function ImportPreviewSheet({ list, plan, roomName, onImported }: Props):
                   value={defaultRoomName}
                   options={[...roomNames].map((name) => ({ value: name, label: name }))}
                   onChange={setDefaultRoomName}
-                  isExpanded={isRoomPickerExpanded}
-                  onToggle={() => setIsRoomPickerExpanded(!isRoomPickerExpanded)}
                 />
                 <Separator />
               </>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,17 +16,14 @@ import type { ItemFormValues } from './itemForm';
 import { NoteField } from './NoteField';
 import { QuantityField } from './QuantityField';
 
-type FieldName = keyof ItemFormValues;
-
 /** Every field of the Item editor below the name. */
 export function ItemFields({ control }: { control: Control<ItemFormValues> }): ReactNode {
   const rooms = usePlan((plan) => plan.rooms);
   const boxes = usePlan((plan) => plan.boxes);
-  const [expandedName, setExpandedName] = useState<FieldName | null>(null);
   const labels = strings.itemFields;
 
   function renderSelect(
-    name: FieldName,
+    name: keyof ItemFormValues,
     label: string,
     options: SelectOption<string>[],
   ): ReactNode {
@@ -41,8 +38,6 @@ export function ItemFields({ control }: { control: Control<ItemFormValues> }): R
               options={options}
               value={field.value}
               onChange={field.onChange}
-              isExpanded={expandedName === name}
-              onToggle={() => setExpandedName(expandedName === name ? null : name)}
             />
           )}
         />

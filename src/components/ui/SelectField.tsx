@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { ValueRow } from './ActionRow';
 import { useRevealField } from './FormScrollView';
@@ -15,10 +16,10 @@ type Props<Value> = {
   value: Value;
   options: SelectOption<Value>[];
   onChange: (value: Value) => void;
-  /** Whether the iOS wheel is open. The parent holds this so that it can open one at a time. */
-  isExpanded: boolean;
-  onToggle: () => void;
 };
+
+/** The id of the field whose iOS wheel is open. Opening one wheel closes any other. */
+const expandedFieldStore = createStore<string | null>(() => null);
 
 /** A row that opens the platform's picker: a wheel below it on iOS, a dialog on Android. */
 export function SelectField<Value extends string>({
@@ -26,11 +27,11 @@ export function SelectField<Value extends string>({
   value,
   options,
   onChange,
-  isExpanded,
-  onToggle,
 }: Props<Value>): ReactNode {
   const colors = useColors();
   const revealField = useRevealField();
+  const fieldId = useId();
+  const isExpanded = useStore(expandedFieldStore, (expandedId) => expandedId === fieldId);
   const valueLabel = options.find((option) => option.value === value)?.label;
   const row = <ValueRow label={label} value={valueLabel} trailingIcon="unfold-more-horizontal" />;
   const pickerProps = {
@@ -48,7 +49,7 @@ export function SelectField<Value extends string>({
 
   function toggleWheel(): void {
     Keyboard.dismiss();
-    onToggle();
+    expandedFieldStore.setState(isExpanded ? null : fieldId);
   }
 
   if (Platform.OS === 'ios') {

@@ -1,22 +1,20 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { describeItem, ItemSummary } from '../../components/Items/ItemSummary';
-import { SelectableRow } from '../../components/Items/SelectableRow';
-import {
-  Button,
-  joinLabels,
-  SelectField,
-  Separator,
-  Sheet,
-  Tag,
-  TextButton,
-  useOverlay,
-} from '../../components/ui';
+import { PreviewItemRow } from '../../components/Import/PreviewItemRow';
+import { Button, SelectField, Separator, Sheet, TextButton, useOverlay } from '../../components/ui';
 import { FORGOTTEN_ITEMS_TEMPLATE } from '../../constants/templates';
+import {
+  buildPreview,
+  getSelectedRooms,
+  isRowSelected,
+  type RowChoices,
+} from '../../domain/import/preview';
 import { findPresetTemplate } from '../../domain/rows';
-import { getTemplateItemDetails } from '../../domain/seeding';
-import { findSimilarTemplate, SUGGESTION_TEMPLATES } from '../../domain/suggestions';
-import { getNameKey } from '../../domain/text';
+import {
+  createSuggestedRows,
+  findSimilarTemplate,
+  SUGGESTION_TEMPLATES,
+} from '../../domain/suggestions';
 import type { Room } from '../../domain/types';
 import { useExclusiveHandler } from '../../hooks/useExclusiveHandler';
 import { strings } from '../../locales/en';
@@ -31,34 +29,29 @@ export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
   const { importRooms } = useActions();
   const { closeOverlay } = useOverlay();
   // The plan as it was on opening, so that rows do not become duplicates during the save.
-  const [{ move, items }] = useState(usePlan((plan) => plan));
+  const [plan] = useState(usePlan((currentPlan) => currentPlan));
   const [template, setTemplate] = useState(
     findSimilarTemplate(room.name) ?? FORGOTTEN_ITEMS_TEMPLATE,
   );
-  const [isPickerExpanded, setIsPickerExpanded] = useState(false);
-  const [choicesByName, setChoicesByName] = useState<Record<string, boolean>>({});
+  const [choices, setChoices] = useState<RowChoices>(new Map());
 
-  const roomItems = items.filter((item) => item.roomId === room.id);
-  const existingNameKeys = new Set(roomItems.map((item) => getNameKey(item.name)));
-  const suggestions = template.items.map((templateItem) => {
-    const isPresent = existingNameKeys.has(getNameKey(templateItem.name));
-    return {
-      item: getTemplateItemDetails(templateItem, move),
-      isPresent,
-      isSelected: choicesByName[templateItem.name] ?? !isPresent,
-    };
-  });
-  const drafts = suggestions
-    .filter(({ isSelected }) => isSelected)
-    .map(({ item }) => ({ ...item, packed: false }));
-  const hasSelection = drafts.length > 0;
+  const list = [{ roomName: null, rows: createSuggestedRows(template, plan.move) }];
+  const groups = buildPreview(list, plan, room.name);
+  const rows = groups.flatMap((group) => group.rows);
+  const selectedCount = rows.filter((row) => isRowSelected(row, choices)).length;
+  const hasSelection = selectedCount > 0;
+
+  function changeTemplate(name: string): void {
+    setTemplate(findPresetTemplate(name) ?? FORGOTTEN_ITEMS_TEMPLATE);
+    setChoices(new Map());
+  }
 
   function toggleAll(): void {
-    setChoicesByName(Object.fromEntries(template.items.map(({ name }) => [name, !hasSelection])));
+    setChoices(new Map(rows.map((row) => [row.lineNumber, !hasSelection])));
   }
 
   const addSelectedItems = useExclusiveHandler(async () => {
-    if (await importRooms([{ roomName: room.name, items: drafts }])) closeOverlay();
+    if (await importRooms(getSelectedRooms(groups, choices))) closeOverlay();
   });
 
   return (
@@ -69,7 +62,7 @@ export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
           <Button
             label={
               hasSelection
-                ? strings.common.add(strings.counts.items(drafts.length))
+                ? strings.common.add(strings.counts.items(selectedCount))
                 : strings.common.nothingToAdd
             }
             disabled={!hasSelection}
@@ -86,27 +79,18 @@ export function SuggestionsSheet({ room }: { room: Room }): ReactNode {
         label={strings.suggestions.template}
         value={template.roomName}
         options={TEMPLATE_OPTIONS}
-        onChange={(name) => setTemplate(findPresetTemplate(name) ?? FORGOTTEN_ITEMS_TEMPLATE)}
-        isExpanded={isPickerExpanded}
-        onToggle={() => setIsPickerExpanded(!isPickerExpanded)}
+        onChange={changeTemplate}
       />
-      {suggestions.map(({ item, isPresent, isSelected }) => (
-        <Fragment key={item.name}>
-          <Separator />
-          <SelectableRow
-            name={item.name}
-            isSelected={isSelected}
-            accessibilityHint={joinLabels(
-              isPresent && strings.suggestions.alreadyPresent,
-              describeItem(item),
-            )}
-            onPress={() => setChoicesByName({ ...choicesByName, [item.name]: !isSelected })}
-          >
-            <ItemSummary item={item} isDimmed={!isSelected}>
-              {isPresent && <Tag icon="content-copy" label={strings.suggestions.alreadyPresent} />}
-            </ItemSummary>
-          </SelectableRow>
-        </Fragment>
+      <Separator />
+      {rows.map((row) => (
+        <PreviewItemRow
+          key={row.lineNumber}
+          row={row}
+          isSelected={isRowSelected(row, choices)}
+          onChoose={(lineNumber, isSelected) =>
+            setChoices(new Map(choices).set(lineNumber, isSelected))
+          }
+        />
       ))}
     </Sheet>
   );
