@@ -1,32 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createStore } from 'zustand';
 
 import { AppStoreContext, useAppStore } from '../store/hooks';
-import type { StateStore } from '../store/state';
 
 /** Withholds store notifications from a screen until it has focus, so hidden screens stay idle. */
 function FocusedStoreProvider({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const appStore = useAppStore();
+  const { store, actions } = useAppStore();
+  // The screen subscribes to this copy of the store, and still reads the state from the original.
+  const [relayStore] = useState(() => createStore(store.getState));
 
-  const focusedAppStore = useMemo(() => {
-    const { store } = appStore;
-    const subscribe: StateStore['subscribe'] = (listener) => {
-      const unsubscribeFromStore = store.subscribe((state, previousState) => {
-        if (navigation.isFocused()) listener(state, previousState);
-      });
-      const unsubscribeFromFocus = navigation.addListener('focus', () =>
-        listener(store.getState(), store.getState()),
-      );
-      return () => {
-        unsubscribeFromStore();
-        unsubscribeFromFocus();
-      };
+  useEffect(() => {
+    function relayState(): void {
+      if (navigation.isFocused()) relayStore.setState(store.getState());
+    }
+    relayState();
+    const unsubscribeFromStore = store.subscribe(relayState);
+    const unsubscribeFromFocus = navigation.addListener('focus', relayState);
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromFocus();
     };
-    return { ...appStore, store: { ...store, subscribe } };
-  }, [appStore, navigation]);
+  }, [navigation, relayStore, store]);
 
-  return <AppStoreContext value={focusedAppStore}>{children}</AppStoreContext>;
+  const focusedStore = { ...store, subscribe: relayStore.subscribe };
+  return <AppStoreContext value={{ store: focusedStore, actions }}>{children}</AppStoreContext>;
 }
 
 /** For the `screenLayout` prop of a navigator. */
