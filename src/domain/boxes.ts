@@ -1,4 +1,5 @@
-import { groupBy, indexById } from './collections';
+import { findById, groupBy } from './collections';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Box, Item, Plan } from './types';
 
 export type BoxSummary = {
@@ -9,6 +10,8 @@ export type BoxSummary = {
   isHeavy: boolean;
 };
 
+const NO_ITEMS: Item[] = [];
+
 export function findOpenBox(boxes: Box[], roomId: string | null): Box | undefined {
   return boxes.find((box) => box.isOpen && box.roomId === roomId);
 }
@@ -17,17 +20,22 @@ export function countArrivedBoxes(boxes: Box[]): number {
   return boxes.filter((box) => box.arrived).length;
 }
 
-export function summarizeBoxes({ boxes, items, rooms }: Plan): BoxSummary[] {
-  const itemsByBoxId = groupBy(items, (item) => item.boxId);
-  const roomsById = indexById(rooms);
-  return boxes.map((box) => {
-    const contents = itemsByBoxId.get(box.id) ?? [];
-    return {
-      box,
-      roomName: roomsById.get(box.roomId)?.name ?? null,
-      items: contents,
-      isFragile: contents.some((item) => item.category === 'FRAGILE'),
-      isHeavy: contents.some((item) => item.category === 'HEAVY'),
-    };
-  });
+const groupItemsByBoxId = memoizeByIdentity((items: Item[]) =>
+  groupBy(items, (item) => item.boxId),
+);
+
+/** Returns the same array for as long as `plan.items` is unchanged. */
+export function getBoxContents(plan: Plan, boxId: string): Item[] {
+  return groupItemsByBoxId(plan.items).get(boxId) ?? NO_ITEMS;
+}
+
+export function summarizeBox(plan: Plan, box: Box): BoxSummary {
+  const items = getBoxContents(plan, box.id);
+  return {
+    box,
+    roomName: findById(plan.rooms, box.roomId)?.name ?? null,
+    items,
+    isFragile: items.some((item) => item.category === 'FRAGILE'),
+    isHeavy: items.some((item) => item.category === 'HEAVY'),
+  };
 }

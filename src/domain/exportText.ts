@@ -1,4 +1,4 @@
-import { countArrivedBoxes, summarizeBoxes, type BoxSummary } from './boxes';
+import { countArrivedBoxes, summarizeBox, type BoxSummary } from './boxes';
 import { groupBy } from './collections';
 import { calculateDaysLeft, formatCountdown, toLocalDate } from './dates';
 import { getSuggestedDate } from './milestones';
@@ -70,7 +70,7 @@ function formatBox({ box, roomName, items, isFragile, isHeavy }: BoxSummary): st
 }
 
 function formatBoxes(plan: Plan): Section {
-  const summaries = summarizeBoxes(plan);
+  const summaries = plan.boxes.map((box) => summarizeBox(plan, box));
   const unboxedItems = plan.items.filter((item) => item.boxId === null);
   const countUnboxed = (category: Item['category']): number =>
     unboxedItems.filter((item) => item.category === category).length;
@@ -119,8 +119,9 @@ export function exportMissingBoxes(plan: Plan, today: LocalDate): TextFile {
     'Missing boxes',
     `${countArrivedBoxes(plan.boxes)} of ${plan.boxes.length} arrived`,
   );
-  const sections = summarizeBoxes(plan)
-    .filter(({ box }) => !box.arrived)
+  const sections = plan.boxes
+    .filter((box) => !box.arrived)
+    .map((box) => summarizeBox(plan, box))
     .map((summary) => [
       formatBox(summary),
       ...summary.items.map((item) => `- ${item.name} ×${item.quantity}`),

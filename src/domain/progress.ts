@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Item, Plan, Room } from './types';
 
 export type Progress = { packedCount: number; itemCount: number };
@@ -5,7 +6,7 @@ export type PlanProgress = { overall: Progress; byRoomId: Map<string, Progress> 
 
 const EMPTY_PROGRESS: Progress = { packedCount: 0, itemCount: 0 };
 
-export function calculateProgress(items: Item[]): PlanProgress {
+export const calculateProgress = memoizeByIdentity((items: Item[]): PlanProgress => {
   const overall = { packedCount: 0, itemCount: items.length };
   const byRoomId = new Map<string, Progress>();
   for (const item of items) {
@@ -21,7 +22,7 @@ export function calculateProgress(items: Item[]): PlanProgress {
     }
   }
   return { overall, byRoomId };
-}
+});
 
 export function getRoomProgress(progress: PlanProgress, roomId: string): Progress {
   return progress.byRoomId.get(roomId) ?? EMPTY_PROGRESS;

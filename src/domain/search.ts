@@ -1,19 +1,12 @@
 import { foldText } from './foldText';
+import { memoizeByIdentity } from './memoizeByIdentity';
 import type { Box, Item } from './types';
 
 const BOX_REFERENCE = /\bbox\s*#?(\d+)\b/;
 
-// Items are immutable, so the folded text of an item never changes.
-const searchTextCache = new WeakMap<Item, string>();
-
-function getSearchText(item: Item): string {
-  let searchText = searchTextCache.get(item);
-  if (searchText === undefined) {
-    searchText = foldText(`${item.name} ${item.note ?? ''}`);
-    searchTextCache.set(item, searchText);
-  }
-  return searchText;
-}
+const getSearchText = memoizeByIdentity((item: Item) =>
+  foldText(`${item.name} ${item.note ?? ''}`),
+);
 
 function filterByWords(items: Item[], foldedQuery: string): Item[] {
   const words = foldedQuery.split(/\s+/).filter(Boolean);

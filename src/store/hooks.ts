@@ -4,11 +4,15 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Actions, AppStore } from './appStore';
-import { selectProgress } from './selectors';
 import { requirePlan, type AppState } from './state';
 import { areArraysEqual } from '../domain/collections';
 import { calculateDaysLeft } from '../domain/dates';
-import { getRoomProgress, type PlanProgress, type Progress } from '../domain/progress';
+import {
+  calculateProgress,
+  getRoomProgress,
+  type PlanProgress,
+  type Progress,
+} from '../domain/progress';
 import type { LocalDate, Plan } from '../domain/types';
 import { useRequiredContext } from '../hooks/useRequiredContext';
 
@@ -47,11 +51,11 @@ export function useItemIds(selectIds: (plan: Plan) => string[]): string[] {
 }
 
 export function useProgress(): PlanProgress {
-  return usePlan(selectProgress);
+  return usePlan((plan) => calculateProgress(plan.items));
 }
 
 export function useRoomProgress(roomId: string): Progress {
-  return usePlan(useShallow((plan) => getRoomProgress(selectProgress(plan), roomId)));
+  return usePlan(useShallow((plan) => getRoomProgress(calculateProgress(plan.items), roomId)));
 }
 
 export function useToday(): LocalDate {

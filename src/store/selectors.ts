@@ -2,7 +2,6 @@ import { memoizeOne } from 'memoize-one';
 
 import { areArraysEqual } from '../domain/collections';
 import { haveSamePackingOrder, sortForPackingDay } from '../domain/ordering';
-import { calculateProgress } from '../domain/progress';
 import type { Item, Plan } from '../domain/types';
 
 // Each cache holds its latest result, which all subscribers share. A tick changes no array index,
@@ -26,8 +25,6 @@ const selectPackingIndexes = memoizeOne(
     plan.rooms === previous.rooms &&
     areArraysEqual(plan.items, previous.items, haveSamePackingOrder),
 );
-
-export const selectProgress = memoizeOne((plan: Plan) => calculateProgress(plan.items));
 
 export function selectItem(plan: Plan, itemId: string): Item | undefined {
   const index = selectIndexesById(plan).get(itemId);

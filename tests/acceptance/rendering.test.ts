@@ -1,4 +1,5 @@
 import { ItemRow } from '../../src/components/Items/ItemRow';
+import { BoxRow } from '../../src/screens/Boxes/BoxRow';
 import {
   createNames,
   createTestPlan,
@@ -6,11 +7,13 @@ import {
   launchApp,
   pressButton,
   pressCheckbox,
+  pressRadio,
   pressTab,
 } from '../support';
 
 // `type` is the function inside `memo`, which React calls on each render of a row.
-const renderRow = jest.spyOn(ItemRow, 'type');
+const renderItemRow = jest.spyOn(ItemRow, 'type');
+const renderBoxRow = jest.spyOn(BoxRow, 'type');
 
 describe.each([
   ['Room detail', () => pressButton(/^Kitchen,/)],
@@ -25,12 +28,29 @@ describe.each([
   });
 
   test('a tick renders its own row once and no other row', async () => {
-    renderRow.mockClear();
+    renderItemRow.mockClear();
     await pressCheckbox('Item 2');
-    expect(renderRow.mock.calls.map(([props]) => props.itemId)).toEqual([plan.items[1].id]);
+    expect(renderItemRow.mock.calls.map(([props]) => props.itemId)).toEqual([plan.items[1].id]);
   });
 
   test('fewer than 40 rows are mounted', () => {
     expect(getListedItemNames().length).toBeLessThan(40);
   });
 });
+
+test.each(['All', 'Missing'])(
+  'a tick in the %s boxes renders its own row once and no other row',
+  async (filterName) => {
+    await launchApp(
+      createTestPlan(
+        { Kitchen: [{ name: 'Kettle', box: 1 }] },
+        { boxes: Array(3).fill({ room: 'Kitchen' }) },
+      ),
+    );
+    await pressButton(/^Boxes/);
+    await pressRadio(filterName);
+    renderBoxRow.mockClear();
+    await pressCheckbox('Box 2 arrived');
+    expect(renderBoxRow.mock.calls.map(([props]) => props.box.number)).toEqual([2]);
+  },
+);

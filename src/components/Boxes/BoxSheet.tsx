@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { getBoxContents } from '../../domain/boxes';
 import { findById } from '../../domain/collections';
 import { sanitizeName } from '../../domain/text';
 import type { Box } from '../../domain/types';
@@ -28,7 +29,7 @@ import {
 const labels = strings.boxes;
 
 function BoxContents({ boxId }: { boxId: string }): ReactNode {
-  const items = usePlan((plan) => plan.items).filter((item) => item.boxId === boxId);
+  const items = usePlan((plan) => getBoxContents(plan, boxId));
   const lines = items.map(strings.items.nameWithQuantity);
   return (
     <>

@@ -4,9 +4,11 @@ import { StyleSheet } from 'react-native';
 import type { PreviewRow } from '../../domain/import/preview';
 import { strings } from '../../locales/en';
 import { spacing } from '../../theme';
-import { describeItem, ItemSummary } from '../Items/ItemSummary';
+import { describeItem, ItemSummary, PACKED_TAG } from '../Items/ItemSummary';
 import { SelectableRow } from '../Items/SelectableRow';
-import { joinLabels, Separator, Tag, Typography } from '../ui';
+import { joinLabels, Separator, Typography, type Tag } from '../ui';
+
+const DUPLICATE_TAG: Tag = { icon: 'content-copy', label: strings.suggestions.alreadyPresent };
 
 type Props = {
   row: PreviewRow;
@@ -15,21 +17,24 @@ type Props = {
 };
 
 export function PreviewItemRow({ row, isSelected, onChoose }: Props): ReactNode {
-  const { item, lineNumber, warnings } = row;
-  const packedLabel = item.packed && strings.itemFields.packed;
-  const duplicateLabel = row.isDuplicate && strings.suggestions.alreadyPresent;
+  const { item, lineNumber, warnings, isDuplicate } = row;
   return (
     <>
       <SelectableRow
         name={item.name}
         isSelected={isSelected}
-        accessibilityHint={joinLabels(duplicateLabel, packedLabel, describeItem(item))}
+        accessibilityHint={joinLabels(
+          isDuplicate && DUPLICATE_TAG.label,
+          item.packed && PACKED_TAG.label,
+          describeItem(item),
+        )}
         onPress={() => onChoose(lineNumber, !isSelected)}
       >
-        <ItemSummary item={item} isDimmed={!isSelected}>
-          {packedLabel && <Tag icon="check" label={packedLabel} />}
-          {duplicateLabel && <Tag icon="content-copy" label={duplicateLabel} />}
-        </ItemSummary>
+        <ItemSummary
+          item={item}
+          isDimmed={!isSelected}
+          statusTags={[item.packed && PACKED_TAG, isDuplicate && DUPLICATE_TAG]}
+        />
       </SelectableRow>
       {warnings.length > 0 && (
         <Typography variant="secondary" color="danger" style={styles.warnings}>

@@ -9,8 +9,8 @@ import { usePlan } from '../../store/hooks';
 import { selectItem } from '../../store/selectors';
 import { spacing } from '../../theme';
 import { BOX_ICON } from '../icons';
-import { Checkbox, joinLabels, Tag, Touchable } from '../ui';
-import { describeItem, ItemSummary } from './ItemSummary';
+import { Checkbox, joinLabels, Touchable } from '../ui';
+import { describeItem, ItemSummary, PACKED_TAG } from './ItemSummary';
 import { SelectableRow } from './SelectableRow';
 
 type Props = {
@@ -39,12 +39,15 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactNode {
   const description = joinLabels(roomName, boxName, describeItem(item));
 
   const summary = (
-    <ItemSummary item={item} isDimmed={item.packed} roomName={roomName}>
-      {boxName && <Tag icon={BOX_ICON} label={boxName} />}
-      {isSelecting && item.packed && !boxName && (
-        <Tag icon="check" label={strings.itemFields.packed} />
-      )}
-    </ItemSummary>
+    <ItemSummary
+      item={item}
+      isDimmed={item.packed}
+      roomName={roomName}
+      statusTags={[
+        boxName !== false && { icon: BOX_ICON, label: boxName },
+        isSelecting && item.packed && !boxName && PACKED_TAG,
+      ]}
+    />
   );
 
   const handlePackedChange = (packed: boolean): void => {

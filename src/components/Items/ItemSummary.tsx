@@ -6,7 +6,7 @@ import { useTextWidth } from '../../hooks/useLayoutWidth';
 import { strings } from '../../locales/en';
 import { sizes } from '../../theme';
 import { CATEGORY_ICONS } from '../icons';
-import { Badge, joinLabels, Tag, TagGroup, Typography, type BadgeTone } from '../ui';
+import { Badge, joinLabels, TagLine, Typography, type BadgeTone, type Tag } from '../ui';
 
 const PRIORITY_TONES: Record<Priority, BadgeTone> = {
   HIGH: 'highlight',
@@ -14,12 +14,14 @@ const PRIORITY_TONES: Record<Priority, BadgeTone> = {
   LOW: 'muted',
 };
 
+export const PACKED_TAG: Tag = { icon: 'check', label: strings.itemFields.packed };
+
 type Props = {
   item: ItemDetails;
   isDimmed: boolean;
   roomName?: string;
-  /** Further tags after the category. */
-  children?: ReactNode;
+  /** Shown after the category. */
+  statusTags: (Tag | false)[];
 };
 
 /** The spoken equivalent of everything that `ItemSummary` shows after the name. */
@@ -33,7 +35,7 @@ export function describeItem(item: ItemDetails): string {
 }
 
 /** The name, tags and priority badge of an item. The parent lays them out in a row. */
-export function ItemSummary({ item, isDimmed, roomName, children }: Props): ReactNode {
+export function ItemSummary({ item, isDimmed, roomName, statusTags }: Props): ReactNode {
   const hasLargeText = useTextWidth() < sizes.singleColumnWidth;
   const badge = (
     <Badge
@@ -53,21 +55,19 @@ export function ItemSummary({ item, isDimmed, roomName, children }: Props): Reac
             >{` ${strings.items.quantity(item.quantity)}`}</Typography>
           )}
         </Typography>
-        <TagGroup>
-          {roomName && (
-            <Typography variant="secondaryStrong" color="textSecondary" style={styles.room}>
-              {roomName}
-            </Typography>
-          )}
-          <Tag icon={CATEGORY_ICONS[item.category]} label={strings.categories[item.category]} />
-          {children}
-          {item.note && <Tag icon="note-text-outline" label={strings.itemFields.note} />}
-          {hasLargeText && badge}
-        </TagGroup>
+        <TagLine
+          tags={[
+            roomName !== undefined && { label: roomName },
+            { icon: CATEGORY_ICONS[item.category], label: strings.categories[item.category] },
+            ...statusTags,
+            item.note !== null && { icon: 'note-text-outline', label: strings.itemFields.note },
+          ]}
+        />
+        {hasLargeText && badge}
       </View>
       {!hasLargeText && badge}
     </>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, gap: 1 }, room: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1, alignItems: 'flex-start', gap: 1 } });

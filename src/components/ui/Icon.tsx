@@ -6,6 +6,10 @@ import { useTextColorStyles, type ColorName } from '../../theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
+function getGlyph(name: IconName): string {
+  return String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]));
+}
+
 type Props = { name: IconName; size?: number; color?: ColorName };
 
 /**
@@ -20,9 +24,16 @@ export function Icon({ name, size = 22, color = 'text' }: Props): ReactNode {
       allowFontScaling={false}
       style={[styles.glyph, colorStyles[color], { fontSize: size }]}
     >
-      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+      {getGlyph(name)}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ glyph: { fontFamily: MaterialCommunityIcons.getFontFamily() } });
+/** A span inside a text, whose size and colour it inherits. */
+export function InlineIcon({ name }: { name: IconName }): ReactNode {
+  return <Text style={styles.glyph}>{getGlyph(name)}</Text>;
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), fontWeight: 'normal' },
+});

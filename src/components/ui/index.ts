@@ -30,7 +30,7 @@ export { Screen, ScreenScrollView, useScrollPadding } from './Screen';
 export { SelectField, type SelectOption } from './SelectField';
 export { Snackbar } from './Snackbar';
 export { SwitchField } from './SwitchField';
-export { Tag, TagGroup } from './Tag';
+export { TagLine, type Tag } from './TagLine';
 export { TextButton } from './TextButton';
 export { TextField } from './TextField';
 export { ThemedInput } from './ThemedInput';

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { BoxSheet } from '../../components/Boxes/BoxSheet';
 import { CATEGORY_ICONS } from '../../components/icons';
@@ -7,31 +8,40 @@ import {
   Badge,
   Checkbox,
   joinLabels,
-  Tag,
-  TagGroup,
+  TagLine,
   Touchable,
   Typography,
   useOpenOverlay,
+  type Tag,
 } from '../../components/ui';
-import type { BoxSummary } from '../../domain/boxes';
+import { summarizeBox, type BoxSummary } from '../../domain/boxes';
+import type { Box } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useServices } from '../../services/ServicesContext';
-import { useActions } from '../../store/hooks';
+import { useActions, usePlan } from '../../store/hooks';
 import { spacing } from '../../theme';
 
-type Props = { summary: BoxSummary; onTick?: (boxId: string) => void };
+const labels = strings.boxes;
 
-export function BoxRow({ summary, onTick }: Props): ReactNode {
-  const { box } = summary;
+function listTags({ box, items, isFragile, isHeavy }: BoxSummary): Tag[] {
+  const tags: (Tag | false)[] = [
+    { label: strings.counts.items(items.length) },
+    isFragile && { icon: CATEGORY_ICONS.FRAGILE, label: strings.categories.FRAGILE },
+    isHeavy && { icon: CATEGORY_ICONS.HEAVY, label: strings.categories.HEAVY },
+    box.isOpen && { icon: 'package-variant', label: labels.stillPacking },
+  ];
+  return tags.filter((tag) => tag !== false);
+}
+
+type Props = { box: Box; showsContents: boolean; onTick?: (boxId: string) => void };
+
+export const BoxRow = memo(function BoxRow({ box, showsContents, onTick }: Props): ReactNode {
   const { haptics } = useServices();
   const { updateBox } = useActions();
   const openOverlay = useOpenOverlay();
-  const labels = strings.boxes;
+  const summary = usePlan(useShallow((plan) => summarizeBox(plan, box)));
   const title = joinLabels(labels.name(box.number), summary.roomName);
-  const itemCount = strings.counts.items(summary.items.length);
-  const fragileLabel = summary.isFragile && strings.categories.FRAGILE;
-  const heavyLabel = summary.isHeavy && strings.categories.HEAVY;
-  const openLabel = box.isOpen && labels.stillPacking;
+  const tags = listTags(summary);
 
   function setArrived(arrived: boolean): void {
     haptics.playTick();
@@ -40,28 +50,25 @@ export function BoxRow({ summary, onTick }: Props): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
-      <Checkbox
-        label={labels.arrived(box.number)}
-        isChecked={box.arrived}
-        size={32}
-        onChange={setArrived}
-      />
-      <Touchable
-        aria-label={joinLabels(
-          title,
-          box.label,
-          itemCount,
-          fragileLabel,
-          heavyLabel,
-          openLabel,
-          box.openFirst && labels.openFirst,
-        )}
-        onPress={() => openOverlay(<BoxSheet box={box} />)}
-        style={styles.summary}
-      >
-        <View style={styles.text}>
-          <TagGroup>
+    <>
+      <View style={styles.row}>
+        <Checkbox
+          label={labels.arrived(box.number)}
+          isChecked={box.arrived}
+          size={32}
+          onChange={setArrived}
+        />
+        <Touchable
+          aria-label={joinLabels(
+            title,
+            box.label,
+            ...tags.map((tag) => tag.label),
+            box.openFirst && labels.openFirst,
+          )}
+          onPress={() => openOverlay(<BoxSheet box={box} />)}
+          style={styles.summary}
+        >
+          <View style={styles.heading}>
             <Typography
               variant="bodyStrong"
               color={box.arrived ? 'textSecondary' : 'text'}
@@ -70,35 +77,39 @@ export function BoxRow({ summary, onTick }: Props): ReactNode {
               {title}
             </Typography>
             {box.openFirst && <Badge tone="highlight" label={labels.openFirst} />}
-          </TagGroup>
+          </View>
           {box.label && (
             <Typography variant="value" color="textSecondary">
               {box.label}
             </Typography>
           )}
-          <TagGroup>
-            <Typography variant="secondary" color="textSecondary">
-              {itemCount}
-            </Typography>
-            {fragileLabel && <Tag icon={CATEGORY_ICONS.FRAGILE} label={fragileLabel} />}
-            {heavyLabel && <Tag icon={CATEGORY_ICONS.HEAVY} label={heavyLabel} />}
-            {openLabel && <Tag icon="package-variant" label={openLabel} />}
-          </TagGroup>
-        </View>
-      </Touchable>
-    </View>
+          <TagLine tags={tags} />
+        </Touchable>
+      </View>
+      {showsContents && summary.items.length > 0 && (
+        <Typography variant="secondary" style={styles.contents}>
+          {summary.items.map(strings.items.nameWithQuantity).join(', ')}
+        </Typography>
+      )}
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { minHeight: 72, flexDirection: 'row' },
   summary: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
     paddingVertical: spacing.sm,
     paddingRight: spacing.sm,
   },
-  text: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   title: { flexShrink: 1 },
+  contents: {
+    marginTop: -spacing.xxs,
+    marginBottom: spacing.sm,
+    marginLeft: 62,
+    marginRight: spacing.md,
+  },
 });

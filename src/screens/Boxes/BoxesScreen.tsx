@@ -22,7 +22,7 @@ import {
   Typography,
   useOpenOverlay,
 } from '../../components/ui';
-import { countArrivedBoxes, summarizeBoxes } from '../../domain/boxes';
+import { countArrivedBoxes } from '../../domain/boxes';
 import { exportMissingBoxes } from '../../domain/exportText';
 import { calculatePercent } from '../../domain/progress';
 import { useRetainedIds } from '../../hooks/useRetainedIds';
@@ -68,13 +68,13 @@ function ArrivalHeading(): ReactNode {
 
 export function BoxesScreen(): ReactNode {
   const { shareText } = useActions();
-  const summaries = summarizeBoxes(usePlan((plan) => plan));
+  const boxes = usePlan((plan) => plan.boxes);
   const [showsMissingOnly, setShowsMissingOnly] = useState(false);
   const { retainedIds, retainId } = useRetainedIds();
-  const visibleSummaries = summaries.filter(
-    ({ box }) => !showsMissingOnly || !box.arrived || retainedIds.has(box.id),
+  const visibleBoxes = boxes.filter(
+    (box) => !showsMissingOnly || !box.arrived || retainedIds.has(box.id),
   );
-  const hasBoxes = summaries.length > 0;
+  const hasBoxes = boxes.length > 0;
 
   const header = (
     <>
@@ -107,17 +107,14 @@ export function BoxesScreen(): ReactNode {
         </View>
       )}
       <CardList
-        rows={visibleSummaries}
-        getKey={({ box }) => box.id}
-        renderRow={(summary) => (
-          <>
-            <BoxRow summary={summary} onTick={showsMissingOnly ? retainId : undefined} />
-            {showsMissingOnly && summary.items.length > 0 && (
-              <Typography variant="secondary" style={styles.contents}>
-                {summary.items.map(strings.items.nameWithQuantity).join(', ')}
-              </Typography>
-            )}
-          </>
+        rows={visibleBoxes}
+        getKey={(box) => box.id}
+        renderRow={(box) => (
+          <BoxRow
+            box={box}
+            showsContents={showsMissingOnly}
+            onTick={showsMissingOnly ? retainId : undefined}
+          />
         )}
         header={hasBoxes ? header : undefined}
         emptyMessage={
@@ -129,7 +126,7 @@ export function BoxesScreen(): ReactNode {
         }
       />
       <Dock>
-        {showsMissingOnly && visibleSummaries.length > 0 && (
+        {showsMissingOnly && visibleBoxes.length > 0 && (
           <Button
             icon="export-variant"
             label={labels.shareMissing}
@@ -145,11 +142,5 @@ export function BoxesScreen(): ReactNode {
 const styles = StyleSheet.create({
   heading: { ...contentColumn, paddingHorizontal: sizes.gutter },
   hint: { paddingHorizontal: spacing.xxs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  contents: {
-    marginTop: -spacing.xxs,
-    marginBottom: spacing.sm,
-    marginLeft: 62,
-    marginRight: spacing.md,
-  },
   share: { flex: 1 },
 });

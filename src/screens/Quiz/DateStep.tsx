@@ -12,7 +12,7 @@ import {
   ChipGroup,
   ErrorMessage,
   joinLabels,
-  Tag,
+  TagLine,
   TextButton,
   Touchable,
   Typography,
@@ -62,7 +62,10 @@ export function DateStep({
             {movingDate ? (
               <CountdownChip daysLeft={calculateDaysLeft(movingDate, today)} />
             ) : (
-              <Tag icon="calendar-blank-outline" variant="value" label={labels.hint} />
+              <TagLine
+                variant="value"
+                tags={[{ icon: 'calendar-blank-outline', label: labels.hint }]}
+              />
             )}
           </View>
         </Card>

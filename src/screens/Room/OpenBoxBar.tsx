@@ -10,6 +10,7 @@ import {
   Typography,
   useOpenOverlay,
 } from '../../components/ui';
+import { getBoxContents } from '../../domain/boxes';
 import type { Box } from '../../domain/types';
 import { strings } from '../../locales/en';
 import { useActions, usePlan } from '../../store/hooks';
@@ -19,7 +20,7 @@ export function OpenBoxBar({ box }: { box: Box }): ReactNode {
   const styles = useStyles();
   const { updateBox } = useActions();
   const openOverlay = useOpenOverlay();
-  const itemCount = usePlan((plan) => plan.items.filter((item) => item.boxId === box.id).length);
+  const itemCount = usePlan((plan) => getBoxContents(plan, box.id).length);
   const title = strings.boxes.isOpen(box.number);
   const detail = strings.boxes.openMessage(itemCount);
 

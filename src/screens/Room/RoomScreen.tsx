@@ -17,12 +17,11 @@ import { Dock } from '../../components/Layout/Dock';
 import { Button, EmptyMessage, Screen, TitleBar, useOpenOverlay } from '../../components/ui';
 import { findOpenBox } from '../../domain/boxes';
 import { findById } from '../../domain/collections';
-import { getRoomProgress } from '../../domain/progress';
+import { calculateProgress, getRoomProgress } from '../../domain/progress';
 import type { Room } from '../../domain/types';
 import { strings } from '../../locales/en';
 import type { StackScreenProps } from '../../navigation/routes';
 import { usePlan } from '../../store/hooks';
-import { selectProgress } from '../../store/selectors';
 
 const SCROLL_CORRECTION_DELAY_MS = 150;
 
@@ -42,7 +41,9 @@ function EmptyRoomMessage({ room }: { room: Room }): ReactNode {
 
 function RoomDetail({ room }: { room: Room }): ReactNode {
   const list = useRef<FlashListRef<string>>(null);
-  const itemCount = usePlan((plan) => getRoomProgress(selectProgress(plan), room.id).itemCount);
+  const itemCount = usePlan(
+    (plan) => getRoomProgress(calculateProgress(plan.items), room.id).itemCount,
+  );
   const visibleIds = useVisibleIds(room.id);
   const openBox = usePlan((plan) => findOpenBox(plan.boxes, room.id));
   const isSelecting = useListState((state) => state.selectedIds !== null);

@@ -7,7 +7,7 @@ import {
   Card,
   CheckIndicator,
   joinLabels,
-  Tag,
+  TagLine,
   Touchable,
   Typography,
 } from '../../components/ui';
@@ -93,11 +93,10 @@ export function MilestoneRow(props: Props): ReactNode {
           {suggestedText}
         </Typography>
         {category && itemsText && (
-          <Tag
-            icon={CATEGORY_ICONS[category]}
+          <TagLine
             variant="secondaryStrong"
             color="text"
-            label={itemsText}
+            tags={[{ icon: CATEGORY_ICONS[category], label: itemsText }]}
           />
         )}
         {doneText && (
