@@ -60,7 +60,8 @@ export function App({ services, startupStore }: Props): ReactNode {
     <ServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <KeyboardProvider>
+          {/* Preloading would build the iOS keyboard during each start, and most starts need none. */}
+          <KeyboardProvider preload={false}>
             <StartupGate startupStore={startupStore} />
           </KeyboardProvider>
         </SafeAreaProvider>
