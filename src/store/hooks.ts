@@ -1,7 +1,7 @@
-import { memoizeOne } from 'memoize-one';
-import { createContext, useMemo, useState } from 'react';
+import { createContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
 
 import type { Actions, AppStore } from './appStore';
 import { requirePlan, type AppState } from './state';
@@ -37,17 +37,8 @@ export function usePlan<T>(selector: (plan: Plan) => T): T {
 
 /** Returns the same array until the ids change, so an edit within a row does not render its list. */
 export function useItemIds(selectIds: (plan: Plan) => string[]): string[] {
-  const [reuseEqualIds] = useState(() =>
-    memoizeOne(
-      (ids: string[]) => ids,
-      ([ids], [previousIds]) => areArraysEqual(ids, previousIds),
-    ),
-  );
-  const selector = useMemo(
-    () => memoizeOne((plan: Plan) => reuseEqualIds(selectIds(plan))),
-    [reuseEqualIds, selectIds],
-  );
-  return usePlan(selector);
+  const { store } = useAppStore();
+  return useStoreWithEqualityFn(store, (state) => selectIds(requirePlan(state)), areArraysEqual);
 }
 
 export function useProgress(): PlanProgress {

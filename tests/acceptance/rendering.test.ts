@@ -1,3 +1,5 @@
+import { FlashList } from '@shopify/flash-list';
+
 import { ItemRow } from '../../src/components/Items/ItemRow';
 import { BoxRow } from '../../src/screens/Boxes/BoxRow';
 import {
@@ -14,6 +16,7 @@ import {
 // `type` is the function inside `memo`, which React calls on each render of a row.
 const renderItemRow = jest.spyOn(ItemRow, 'type');
 const renderBoxRow = jest.spyOn(BoxRow, 'type');
+const renderList = jest.spyOn(FlashList.type, 'render');
 
 describe.each([
   ['Room detail', () => pressButton(/^Kitchen,/)],
@@ -31,6 +34,14 @@ describe.each([
     renderItemRow.mockClear();
     await pressCheckbox('Item 2');
     expect(renderItemRow.mock.calls.map(([props]) => props.itemId)).toEqual([plan.items[1].id]);
+  });
+
+  test('a tick does not render the list', async () => {
+    // The first tick lets pending layout passes and the preload of All items finish.
+    await pressCheckbox('Item 1');
+    renderList.mockClear();
+    await pressCheckbox('Item 2');
+    expect(renderList).not.toHaveBeenCalled();
   });
 
   test('fewer than 40 rows are mounted', () => {

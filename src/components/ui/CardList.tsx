@@ -12,6 +12,9 @@ export const NO_SCROLL_ANCHORING = { disabled: true };
 /** About two rows on each side of the viewport. Every filter change renders them again. */
 const DRAW_DISTANCE = 120;
 
+/** FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair. */
+const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 12 };
+
 type Props<Row> = {
   ref?: Ref<FlashListRef<Row>>;
   rows: Row[];
@@ -50,6 +53,7 @@ export function CardList<Row>({
       ref={ref}
       data={rows}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_SCREEN_BATCH}
       keyExtractor={getKey}
       renderItem={renderCell}
       ListHeaderComponent={header}
