@@ -27,8 +27,9 @@ export function validateRoomName(input: string, otherNames: string[]): Validatio
   const name = sanitizeName(input);
   if (otherNames.length >= MAX_ROOM_COUNT) return strings.limits.rooms;
   if (name === '') return strings.validation.roomNameRequired;
-  if (otherNames.map(getNameKey).includes(getNameKey(name)))
+  if (otherNames.map(getNameKey).includes(getNameKey(name))) {
     return strings.validation.duplicateRoom;
+  }
   return validateLength(name, MAX_ROOM_NAME_LENGTH);
 }
 

@@ -330,7 +330,6 @@ export const strings = {
   boxes: {
     title: 'Boxes',
     name: (number: number) => `Box ${number}`,
-    marking: (number: number, roomName: string) => `Box ${number}, ${roomName}`,
     none: 'No box',
     start: 'Start a box',
     next: 'Next box',

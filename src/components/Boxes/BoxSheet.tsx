@@ -52,8 +52,9 @@ export function BoxSheet({ box }: { box: Box }): ReactNode {
   const requestClose = useDiscardGuard(useFormState({ control }).isDirty);
   const submitForm = useExclusiveHandler(
     handleSubmit(async (values) => {
-      if (await updateBox(box.id, { ...values, label: sanitizeName(values.label) || null }))
+      if (await updateBox(box.id, { ...values, label: sanitizeName(values.label) || null })) {
         closeOverlay();
+      }
     }),
   );
 

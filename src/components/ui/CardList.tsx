@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Separator } from './Card';
-import { useScrollPadding } from './Screen';
+import { useScrollPadding } from './ScreenScrollView';
 import { createStyleHook, radii, spacing } from '../../theme';
 
 /** FlashList otherwise scrolls to keep a row in view when a filter inserts rows above it. */

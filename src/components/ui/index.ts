@@ -26,7 +26,8 @@ export {
 export { Sheet, SHEET_GUTTER } from './overlay/Sheet';
 export { useDiscardGuard } from './overlay/useDiscardGuard';
 export { ProgressRing } from './ProgressRing';
-export { Screen, ScreenScrollView, useScrollPadding } from './Screen';
+export { Screen } from './Screen';
+export { ScreenScrollView, useScrollPadding } from './ScreenScrollView';
 export { SelectField, type SelectOption } from './SelectField';
 export { Snackbar } from './Snackbar';
 export { SwitchField } from './SwitchField';

@@ -19,8 +19,9 @@ function getSourceLines(rawLines: string[]): SourceLine[] {
   for (const [index, text] of rawLines.entries()) {
     // UTF-16 text without a byte order mark decodes as UTF-8 with NUL characters.
     if (text.includes('\0')) throw new UserFacingError(errors.notUtf8);
-    if (text.length > MAX_IMPORT_LINE_LENGTH)
+    if (text.length > MAX_IMPORT_LINE_LENGTH) {
       throw new UserFacingError(errors.lineTooLong(index + 1));
+    }
     if (/[^\s,;]/.test(text)) lines.push({ lineNumber: index + 1, text });
     if (lines.length > MAX_IMPORT_LINE_COUNT) throw new UserFacingError(errors.tooManyLines);
   }

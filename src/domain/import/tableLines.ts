@@ -25,8 +25,9 @@ function readItem(cells: string[], columns: Column[]): RawItem {
 function parseRow(cells: string[], columns: Column[]): LineContent {
   const item = readItem(cells, columns);
   const reasons = strings.importSkipReasons;
-  if (findColumnField(item.name) === 'name')
+  if (findColumnField(item.name) === 'name') {
     return { kind: 'skipped', reason: reasons.tableHeader };
+  }
   if (isOnlyMarkup(item.name)) return { kind: 'skipped', reason: reasons.noName };
   if (TOTAL_CELL.test(item.name)) return { kind: 'skipped', reason: reasons.total };
   return { kind: 'item', item };
@@ -38,8 +39,9 @@ export function* parseTableLines(body: string, header: TableHeader): Generator<P
   let lineNumber = header.lineNumber + 1;
   for (const [rowIndex, row] of data.entries()) {
     // After an unmatched quote, the following rows become part of one cell.
-    if (errors[0]?.row === rowIndex)
+    if (errors[0]?.row === rowIndex) {
       throw new UserFacingError(strings.importErrors.unmatchedQuote(lineNumber));
+    }
     const cells = row.map((cell) => cell.trim());
     const text = cells.filter(Boolean).join(', ');
     if (text !== '') yield { lineNumber, text, ...parseRow(cells, header.columns) };

@@ -63,12 +63,13 @@ function NothingLeftMessage(): ReactNode {
   const goBack = useGoBack();
   const hasItems = usePlan((plan) => plan.items.length > 0);
   const action = <Button variant="secondary" label={labels.toDashboard} onPress={goBack} />;
-  if (!hasItems)
+  if (!hasItems) {
     return (
       <EmptyMessage illustration="empty" message={strings.progress.noItems}>
         {action}
       </EmptyMessage>
     );
+  }
   return (
     <EmptyMessage
       illustration="complete"

@@ -62,8 +62,9 @@ export function QuizScreen({
 
   const confirmPlan = useExclusiveHandler(async () => {
     if (movingDate === null) return;
-    if (await createPlan({ movingDate, focusAreas, isFurnished, roomNames: getRoomNames(draft) }))
+    if (await createPlan({ movingDate, focusAreas, isFurnished, roomNames: getRoomNames(draft) })) {
       openDashboard();
+    }
   });
 
   function handleNext(): void {
