@@ -2,11 +2,11 @@ import { setMilestoneDone } from './edits/move';
 import { exportChecklist } from './exportText';
 import { createTestPlan, NOW, TODAY } from '../../tests/support/plans';
 
-test('the export matches the documented format and omits notes', () => {
+test('the export matches the documented format', () => {
   const plan = createTestPlan({
     Kitchen: [
       { name: 'Wine glasses', quantity: 6, category: 'FRAGILE', priority: 'HIGH', packed: true },
-      { name: 'Kettle', priority: 'LOW', note: 'Private' },
+      { name: 'Kettle', priority: 'LOW' },
     ],
     Shed: [],
   });
@@ -29,4 +29,9 @@ Timeline
 
 test("the header's countdown is the chip's text", () => {
   expect(exportChecklist(createTestPlan({}), '2027-02-09').text).toContain('— Moving day! —');
+});
+
+test('the export omits notes', () => {
+  const plan = createTestPlan({ Kitchen: [{ name: 'Kettle', note: 'Private' }] });
+  expect(exportChecklist(plan, TODAY).text).not.toContain('Private');
 });

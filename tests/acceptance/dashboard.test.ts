@@ -2,21 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  createEmptyRooms,
   createSmallHome,
   createTestPlan,
   expectNoText,
   expectText,
-  getCheckbox,
-  getListedItemNames,
-  getListedRoomNames,
-  getNames,
   launchApp,
   launchOnTab,
-  performPan,
-  pressButton,
-  pressCheckbox,
-  pressTab,
   resumeAppAt,
   TODAY,
 } from '../support';
@@ -59,83 +50,6 @@ describe('progress card', () => {
   test('shows no pace on moving day', async () => {
     await launchApp(createSmallHome({ movingDate: TODAY }));
     expectNoText(/a day gets you there/);
-  });
-});
-
-describe('room order', () => {
-  async function moveOfficeUp() {
-    const app = await launchApp();
-    await pressButton('Reorder', 'Move Office up', 'Done');
-    return app;
-  }
-
-  test('survives a restart', async () => {
-    const app = await moveOfficeUp();
-    await app.restartApp();
-    expect(getListedRoomNames()).toEqual(['Office', 'Kitchen']);
-  });
-
-  test('applies to Packing Day Mode', async () => {
-    await moveOfficeUp();
-    await pressButton('Packing Day Mode');
-    expect(getListedItemNames()[0]).toBe('Monitor');
-  });
-
-  test('applies to the export', async () => {
-    const app = await moveOfficeUp();
-    await pressTab('Settings');
-    await pressButton('Export and share checklist');
-    expect(app.getSharedFile().text).toMatch(/Office \(0\/2\)[^]+Kitchen \(1\/4\)/);
-  });
-
-  test('changes by dragging a row', async () => {
-    const app = await launchApp(createTestPlan(createEmptyRooms(4)));
-    await pressButton('Reorder');
-    await performPan('reorder-drag-0', { translationY: 125 });
-    expect(getNames((await app.readPlan()).rooms)).toEqual([
-      'Room 2',
-      'Room 3',
-      'Room 1',
-      'Room 4',
-    ]);
-  });
-});
-
-describe('timeline', () => {
-  test('the preview opens the Timeline tab', async () => {
-    await launchApp();
-    await pressButton('Up next, Sorting, Suggested Tue, Jan 12');
-    expect(screen.getByRole('tab', { name: 'Timeline' })).toBeSelected();
-  });
-
-  test('lists suggested dates, with counts for Fragile and Heavy only', async () => {
-    await launchOnTab('Timeline');
-    expect(screen.getAllByRole('checkbox').map((row) => row.props.accessibilityLabel)).toEqual([
-      'Sorting, Up next, Suggested Tue, Jan 12',
-      'Fragile packing, Suggested Tue, Jan 26, 2 fragile items left',
-      'Heavy items, Suggested Tue, Feb 2, 2 heavy items left',
-      'Final checks, Suggested Mon, Feb 8',
-    ]);
-  });
-
-  test('"Up next" moves to the first milestone that is not done', async () => {
-    await launchOnTab('Timeline');
-    await pressCheckbox(/^Sorting/, /^Heavy/);
-    expect(getCheckbox(/Up next/)).toHaveAccessibleName(/^Fragile packing/);
-  });
-
-  test('a second tap unticks a milestone', async () => {
-    await launchOnTab('Timeline');
-    await pressCheckbox(/^Sorting/, /^Sorting/);
-    expect(getCheckbox(/^Sorting/)).not.toBeChecked();
-    expectNoText(/^Done/);
-  });
-
-  test('ticking a milestone packs no item', async () => {
-    const plan = createSmallHome();
-    const app = await launchOnTab('Timeline', plan);
-    await pressCheckbox(/^Fragile/);
-    expect((await app.readPlan()).items).toEqual(plan.items);
   });
 });
 

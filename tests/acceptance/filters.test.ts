@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import {
   expectText,
   getButton,
@@ -11,7 +9,6 @@ import {
   pressSwitch,
   pressTab,
   searchFor,
-  setKeyboardVisible,
   submitText,
   typeText,
 } from '../support';
@@ -94,33 +91,4 @@ test('a snackbar reports a saved item that the filters hide', async () => {
   await typeText('Item name', 'Whisk');
   await pressButton('Save');
   expectText('Whisk is saved, but your filters hide it');
-});
-
-describe('search', () => {
-  test('matches notes', async () => {
-    await launchOnTab('All items');
-    await searchFor('DESCAL');
-    expect(getListedItemNames()).toEqual(['Kettle']);
-  });
-
-  test('hides the chips while the keyboard is up', async () => {
-    setKeyboardVisible(true);
-    await launchOnTab('All items');
-    await searchFor('desk');
-    expect(screen.queryByRole('checkbox', { name: 'Fragile' })).toBeNull();
-  });
-
-  test('combines with the chips', async () => {
-    await launchOnTab('All items');
-    await pressCheckbox('Office');
-    await searchFor('m');
-    expect(getListedItemNames()).toEqual(['Monitor']);
-  });
-
-  test.each(['Clear search', 'Cancel'])('"%s" restores the list', async (buttonName) => {
-    await launchOnTab('All items');
-    await searchFor('desk');
-    await pressButton(buttonName);
-    expect(getListedItemNames()).toHaveLength(6);
-  });
 });

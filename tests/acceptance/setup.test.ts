@@ -161,6 +161,12 @@ describe('summary', () => {
     await pressButton('Confirm');
     expectText("Couldn't save, try again");
     expectText('2 rooms');
+  });
+
+  test('a failed Confirm stores no part of the plan', async () => {
+    const app = await launchOnSummary();
+    app.database.failStatements(/INSERT INTO items/);
+    await pressButton('Confirm');
     expect(await app.readPlan()).toBeNull();
   });
 

@@ -1,3 +1,4 @@
+import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 
@@ -5,6 +6,7 @@ import {
   createSeededDatabase,
   createSmallHome,
   createTestDatabase,
+  doubleTapButton,
   expectHeading,
   expectNoText,
   expectText,
@@ -16,6 +18,11 @@ import {
   readFixture,
   typeText,
 } from '../support';
+
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  loadAsync: jest.fn(async () => undefined),
+}));
 
 const CORRUPT_BYTES = Buffer.alloc(8192, 'not a database');
 
@@ -34,12 +41,16 @@ test('a dark start hides the splash screen without a light background', async ()
   expect(hideSplashScreen).toHaveBeenCalled();
 });
 
-test('a corrupt database is reported and left untouched', async () => {
+test('a corrupt database is reported', async () => {
+  await mountApp(await createTestDatabase(CORRUPT_BYTES));
+  expectText(/saved data is damaged/);
+});
+
+test('a corrupt database is left untouched', async () => {
   const database = await createTestDatabase(CORRUPT_BYTES);
   const statements = [];
   database.setInterceptor((sql) => statements.push(sql));
   await mountApp(database);
-  expectText(/saved data is damaged/);
   // sql.js cannot export a corrupt file, so this checks for writes and deletion instead of bytes.
   expect(statements).toEqual(['PRAGMA user_version']);
   expect(() => database.query('PRAGMA user_version')).toThrow('not a database');
@@ -53,14 +64,25 @@ test('a confirmed reset replaces a corrupt database', async () => {
   expect(getButton('Skip')).toBeOnTheScreen();
 });
 
-test('a newer schema asks for an update and is left untouched', async () => {
-  const database = await createSeededDatabase(createSmallHome());
-  database.query('PRAGMA user_version = 99');
-  const bytes = readBytes(database);
-  await mountApp(database);
-  expectHeading('Update Lastbox');
-  expectNoText('Wipe and reset');
-  expect(readBytes(database).equals(bytes)).toBe(true);
+describe('a newer schema', () => {
+  async function createNewerDatabase() {
+    const database = await createSeededDatabase(createSmallHome());
+    database.query('PRAGMA user_version = 99');
+    return database;
+  }
+
+  test('asks for an update instead of offering a reset', async () => {
+    await mountApp(await createNewerDatabase());
+    expectHeading('Update Lastbox');
+    expectNoText('Wipe and reset');
+  });
+
+  test('is left untouched', async () => {
+    const database = await createNewerDatabase();
+    const bytes = readBytes(database);
+    await mountApp(database);
+    expect(readBytes(database).equals(bytes)).toBe(true);
+  });
 });
 
 test('a full disk during a migration is named as the cause', async () => {
@@ -79,6 +101,23 @@ test('Try again completes an interrupted migration', async () => {
   database.clearInterceptor();
   await pressButton('Try again');
   expectText('4 of 11 packed');
+});
+
+test('a double tap on Try again opens the database once', async () => {
+  const database = await createSeededDatabase(createSmallHome());
+  const openConnection = jest
+    .spyOn(database, 'openConnection')
+    .mockRejectedValueOnce(new Error('busy'));
+  await mountApp(database);
+  openConnection.mockClear();
+  await doubleTapButton('Try again');
+  expect(openConnection).toHaveBeenCalledTimes(1);
+});
+
+test('a font that fails to load does not block the plan', async () => {
+  loadFonts.mockRejectedValueOnce(new Error('font failure'));
+  await launchApp();
+  expectHeading('Your move');
 });
 
 test('a render error shows a recovery screen that returns to the plan', async () => {

@@ -100,9 +100,10 @@ function chooseCommand(harness, { selectors, ...values }) {
 }
 
 function startAction(harness, stepValues) {
-  const [actionName, [args, applyEffect]] = chooseCommand(harness, stepValues);
-  if (harness.statementsUntilFailure < 0)
+  const [actionName, { args, applyEffect }] = chooseCommand(harness, stepValues);
+  if (harness.statementsUntilFailure < 0) {
     harness.statementsUntilFailure = stepValues.failureOffset ?? -1;
+  }
   const result = harness.app.actions[actionName](...args);
   harness.pendingActions.push({ result, applyEffect, newIds: harness.newIds.splice(0) });
 }
@@ -166,8 +167,9 @@ async function runStep(harness, stepValues) {
   if (followUp === 'lateUndo') await undoEarlierAction(harness);
   if (followUp === 'restart') await restartStore(harness);
   // Yielding some microtasks starts the next action in the middle of a transaction.
-  if (followUp === 'yield')
+  if (followUp === 'yield') {
     for (let count = selectors[5] % 40; count > 0; count -= 1) await Promise.resolve();
+  }
 }
 
 test('the model covers every store action that writes', async () => {

@@ -1,9 +1,8 @@
-import NativeDatePicker from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { appStateListeners, backListeners } from './device';
+import { getButton } from './queries';
 
 /** Longer than the app's transitions and its double-tap interval. */
 export const TRANSITION_MS = 400;
@@ -13,9 +12,6 @@ export async function advanceTime(durationMs = TRANSITION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(async () => jest.advanceTimersByTime(durationMs));
 }
-
-export const getButton = (name) => screen.getByRole('button', { name });
-export const getCheckbox = (name) => screen.getByRole('checkbox', { name });
 
 async function pressControls(role, names) {
   for (const name of names) {
@@ -61,41 +57,10 @@ export async function searchFor(query) {
   await typeText('Search names and notes', query);
 }
 
-/** Chooses an option through the event that the platform's native picker emits. */
-export async function selectOption(fieldLabel, optionLabel) {
-  const rowLabel = new RegExp(`^${fieldLabel}, `);
-  if (Platform.OS === 'ios') await pressButton(rowLabel);
-  const picker = screen.getByLabelText(Platform.OS === 'ios' ? fieldLabel : rowLabel);
-  const index = picker.props.items.findIndex((option) => option.label === optionLabel);
-  expect(index).not.toBe(-1);
-  if (Platform.OS === 'ios')
-    await fireEvent(picker, 'change', { nativeEvent: { newIndex: index } });
-  else await fireEvent(picker, 'select', { nativeEvent: { position: index } });
-  await advanceTime();
-}
-
-/** Opens the platform's date picker with a button and confirms `date` in it. */
-export async function pickDate(buttonName, date) {
-  const timestamp = new Date(`${date}T18:00`).getTime();
-  NativeDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp, utcOffset: 0 });
-  await pressButton(buttonName);
-  if (Platform.OS === 'android') return;
-  await fireEvent(screen.getByTestId('calendar'), 'change', { nativeEvent: { timestamp } });
-  await pressButton(/^Use /);
-}
-
-/** Opens and cancels the platform's date picker. Returns the options that the native side got. */
-export async function cancelDatePicker(buttonName) {
-  NativeDatePicker.open.mockResolvedValue({ action: 'dismissedAction' });
-  await pressButton(buttonName);
-  if (Platform.OS === 'android') return NativeDatePicker.open.mock.lastCall[0];
-  const calendar = screen.getByTestId('calendar');
-  const options = calendar.props;
-  await fireEvent(calendar, 'change', {
-    nativeEvent: { timestamp: Date.parse('2027-06-01T12:00') },
-  });
-  await pressButton('Cancel');
-  return options;
+export async function addRoom(name) {
+  await pressButton('Add room');
+  await typeText('Room name', name);
+  await pressButton('Add');
 }
 
 export async function pressHardwareBack() {
@@ -115,27 +80,3 @@ export async function performPan(testId, translation) {
   );
   await advanceTime();
 }
-
-export function getAncestors(element) {
-  return element.parent ? [element.parent, ...getAncestors(element.parent)] : [];
-}
-
-/** Returns labels in visual order. FlashList recycles cells, so their tree order is arbitrary. */
-function getListedLabels(name) {
-  const getCellIndex = (element) =>
-    getAncestors(element).find(({ props }) => 'index' in props).props.index;
-  return screen
-    .queryAllByRole('button', { name })
-    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
-    .map(({ props }) => props.accessibilityLabel);
-}
-
-export const getListedItemNames = () =>
-  getListedLabels(/^Edit /).map((label) => label.replace('Edit ', ''));
-export const getListedRoomNames = () =>
-  getListedLabels(/, \d+ of \d+ packed$/).map((label) => label.split(',')[0]);
-
-export const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-export const expectNoText = (text) => expect(screen.queryByText(text)).toBeNull();
-export const expectHeading = (name) =>
-  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();

@@ -72,11 +72,14 @@ test('a quoted line break stays in its cell', () => {
   ]);
 });
 
-test('a table with one column has its header skipped and its quotes removed', () => {
-  expect(parseRows('Item\n"Cups, saucers"\nSkis')).toMatchObject([
-    { name: 'Cups, saucers' },
-    { name: 'Skis' },
-  ]);
+describe('a table with one column', () => {
+  test('has its header skipped', () => {
+    expect(parseRows('Item\nSkis')).toMatchObject([{ name: 'Skis' }]);
+  });
+
+  test('has its quotes removed', () => {
+    expect(parseRows('Item\n"Cups, saucers"')).toMatchObject([{ name: 'Cups, saucers' }]);
+  });
 });
 
 test('an unknown column goes into the note', () => {
