@@ -6,7 +6,7 @@ import { useColorScheme } from 'react-native';
 
 import type { ThemeSetting } from '../domain/types';
 import { useServices } from '../services/ServicesContext';
-import { COLORS_BY_SCHEME, ThemeContext } from '../theme';
+import { COLORS_BY_SCHEME, ColorSchemeContext } from '../theme';
 
 const SCHEME_OVERRIDES = { LIGHT: 'light', DARK: 'dark', SYSTEM: 'auto' } as const;
 
@@ -28,9 +28,9 @@ export function ThemeProvider({ theme, children }: Props): ReactNode {
   }, [scheme]);
 
   return (
-    <ThemeContext value={scheme}>
+    <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
-    </ThemeContext>
+    </ColorSchemeContext>
   );
 }

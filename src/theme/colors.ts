@@ -1,6 +1,6 @@
 export type ColorScheme = 'light' | 'dark';
 
-const lightColors = {
+const LIGHT_PALETTE = {
   background: '#E3EDF3',
   surface: '#FFFFFF',
   surfaceMuted: '#EDF3F7',
@@ -18,10 +18,10 @@ const lightColors = {
   shadow: '#0F1A2229',
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof LIGHT_PALETTE;
 export type ColorName = keyof Colors;
 
-const darkColors: Colors = {
+const DARK_PALETTE: Colors = {
   background: '#0B151C',
   surface: '#172630',
   surfaceMuted: '#213441',
@@ -40,8 +40,8 @@ const darkColors: Colors = {
 };
 
 export const COLORS_BY_SCHEME: Record<ColorScheme, Colors> = {
-  light: lightColors,
-  dark: darkColors,
+  light: LIGHT_PALETTE,
+  dark: DARK_PALETTE,
 };
 
 /** Colours of the physical objects in illustrations, which are the same in both schemes. */

@@ -2,5 +2,5 @@ export * from './colors';
 export * from './fonts';
 export * from './metrics';
 export * from './motion';
-export * from './ThemeContext';
+export * from './styleHooks';
 export * from './typography';

@@ -14,8 +14,8 @@ import { spacing } from '../../theme';
 import {
   ControlledTextField,
   DeleteDialog,
-  FormFooter,
   joinLabels,
+  SaveActions,
   Separator,
   Sheet,
   SwitchField,
@@ -89,7 +89,7 @@ export function BoxSheet({ box }: { box: Box }): ReactNode {
       title={joinLabels(labels.name(box.number), roomName)}
       onRequestClose={requestClose}
       footer={
-        <FormFooter onSave={submitForm} deleteLabel={labels.delete} onDelete={confirmDelete} />
+        <SaveActions onSave={submitForm} deleteLabel={labels.delete} onDelete={confirmDelete} />
       }
     >
       <View style={styles.labelField}>

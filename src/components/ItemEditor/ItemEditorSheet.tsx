@@ -8,7 +8,7 @@ import { useActions } from '../../store/hooks';
 import {
   ControlledTextField,
   DeleteDialog,
-  FormFooter,
+  SaveActions,
   Sheet,
   useDiscardGuard,
   useOpenOverlay,
@@ -65,7 +65,7 @@ export function ItemEditorSheet({ item, onSaved }: Props): ReactNode {
       title={id ? strings.items.editTitle : strings.items.newTitle}
       onRequestClose={requestClose}
       footer={
-        <FormFooter
+        <SaveActions
           onSave={submitForm}
           deleteLabel={strings.items.delete}
           onDelete={id ? () => confirmDelete(id) : undefined}

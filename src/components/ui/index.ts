@@ -9,7 +9,6 @@ export { Chip, ChipGroup } from './Chip';
 export { ControlledTextField } from './ControlledTextField';
 export { EmptyMessage } from './EmptyMessage';
 export { ErrorMessage } from './ErrorMessage';
-export { FormFooter } from './FormFooter';
 export { FormScrollView, useRevealField } from './FormScrollView';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
@@ -26,6 +25,7 @@ export {
 export { Sheet, SHEET_GUTTER } from './overlay/Sheet';
 export { useDiscardGuard } from './overlay/useDiscardGuard';
 export { ProgressRing } from './ProgressRing';
+export { SaveActions } from './SaveActions';
 export { Screen } from './Screen';
 export { ScreenScrollView, useScrollPadding } from './ScreenScrollView';
 export { SelectField, type SelectOption } from './SelectField';

@@ -4,10 +4,10 @@ import { StyleSheet, type TextStyle } from 'react-native';
 
 import { COLORS_BY_SCHEME, type ColorName, type Colors, type ColorScheme } from './colors';
 
-export const ThemeContext = createContext<ColorScheme>('light');
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useActiveScheme(): ColorScheme {
-  return useContext(ThemeContext);
+  return useContext(ColorSchemeContext);
 }
 
 export function useColors(): Colors {

@@ -8,7 +8,7 @@ import { strings } from '../../locales/en';
 type Props = { onSave: () => void; deleteLabel: string; onDelete?: () => void };
 
 /** Save, with Delete below it. Delete gives its space to the fields while the keyboard is up. */
-export function FormFooter({ onSave, deleteLabel, onDelete }: Props): ReactNode {
+export function SaveActions({ onSave, deleteLabel, onDelete }: Props): ReactNode {
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <>
