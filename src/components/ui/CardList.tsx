@@ -15,6 +15,18 @@ const DRAW_DISTANCE = 120;
 /** FlashList otherwise fills the first screen two rows at a time, with a layout pass for each pair. */
 const FIRST_SCREEN_BATCH = { initialDrawBatchSize: 12 };
 
+type CellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+
+function Cell({ isFirst, isLast, children }: CellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Separator style={styles.separator} />}
+      {children}
+    </View>
+  );
+}
+
 type Props<Row> = {
   ref?: Ref<FlashListRef<Row>>;
   rows: Row[];
@@ -35,16 +47,14 @@ export function CardList<Row>({
   emptyMessage,
   onScroll,
 }: Props<Row>): ReactNode {
-  const styles = useStyles();
   const scrollPadding = useScrollPadding();
   const lastIndex = rows.length - 1;
 
   function renderCell({ item, index }: ListRenderItemInfo<Row>): ReactElement {
     return (
-      <View style={[styles.cell, index === 0 && styles.first, index === lastIndex && styles.last]}>
-        {index > 0 && <Separator style={styles.separator} />}
+      <Cell isFirst={index === 0} isLast={index === lastIndex}>
         {renderRow(item)}
-      </View>
+      </Cell>
     );
   }
 
