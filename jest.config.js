@@ -33,7 +33,7 @@ module.exports = {
     {
       displayName: 'unit',
       testMatch: [
-        '<rootDir>/src/{constants,db,domain,theme}/**/*.test.ts',
+        '<rootDir>/src/{constants,db,domain,store,theme}/**/*.test.ts',
         '<rootDir>/tests/model/*.test.ts',
       ],
       testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',

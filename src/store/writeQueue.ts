@@ -39,10 +39,14 @@ export function createWriteQueue(
 ): WriteQueue {
   const pendingMutations = new Set<Mutation>();
   let committedData = database.data;
+  let publishedData = database.data;
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function publishPendingData(): void {
-    publishData([...pendingMutations].reduce(applyIfAccepted, committedData));
+    const data = [...pendingMutations].reduce(applyIfAccepted, committedData);
+    if (data === publishedData) return;
+    publishedData = data;
+    publishData(data);
   }
 
   function enqueueTask<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T> {
@@ -55,7 +59,7 @@ export function createWriteQueue(
     mutation: Mutation,
     { isOptimistic = true }: WriteOptions = {},
   ): Promise<DataChange> {
-    // Memoizing commits the objects that are already on screen, so a commit causes no render.
+    // Memoizing commits the objects that are already on screen, so a commit publishes nothing.
     const applyMutation = memoizeOne(mutation);
     if (isOptimistic) {
       pendingMutations.add(applyMutation);
