@@ -40,3 +40,10 @@ test('only the ticked items of the chosen list are added', async () => {
   await pressButton('Add 2 items');
   expect(getListedItemNames()).toEqual(['Spare keys', 'Router']);
 });
+
+test('choosing another list resets the ticks', async () => {
+  await launchInKitchen(createTestPlan({ Kitchen: [] }));
+  await pressButton('Add suggested items', 'Select none');
+  await selectOption('List', 'Easily forgotten');
+  expectText('Add 12 items');
+});
